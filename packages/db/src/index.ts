@@ -1,0 +1,4 @@
+/** The schema, and opening either database. */
+
+export * from "./database";
+export * from "./schema";

@@ -1,0 +1,5 @@
+export * from "./deliveries";
+export * from "./lists";
+export * from "./messages";
+export * from "./people";
+export * from "./requests";

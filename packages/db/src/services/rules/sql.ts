@@ -1,0 +1,11 @@
+/** Pieces that the rules' SQL fragments share. */
+
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
+
+/** A column, a placeholder or other SQL; or a plain value, which is sent as a parameter. */
+export type Operand = SQLWrapper | string;
+
+/** A timestamp as the API writes it, for JSON that the database builds. */
+export function isoText(timestamp: SQLWrapper): SQL {
+  return sql`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
