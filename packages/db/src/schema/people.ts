@@ -1,13 +1,12 @@
 /** People, hospitals, skills, and the claims and groups that tie them together. */
 
-import { CLAIM_STATUSES, type PlanOutline, ROLES } from "@wardwave/schemas";
+import { CLAIM_STATUSES, ROLES } from "@wardwave/schemas";
 import { sql } from "drizzle-orm";
 import {
   boolean,
   check,
   index,
   integer,
-  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
