@@ -6,6 +6,7 @@ export * from "./links";
 export * from "./plans";
 export * from "./sentences";
 export * from "./shift-times";
+export * from "./spreadsheets";
 export * from "./terms";
 export * from "./time-labels";
 export * from "./urgency";
