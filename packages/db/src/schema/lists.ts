@@ -64,7 +64,7 @@ export const shiftLists = pgTable(
     check("shift_lists_title", sql`char_length(${table.title}) between 1 and 80`),
     uniqueIndex("shift_lists_by_posting").on(table.posting_id, table.hospital_id),
     index("shift_lists_by_hospital").on(table.hospital_id, table.created_at, table.id),
-    index("shift_lists_by_status").on(table.hospital_id, table.status),
+    index("shift_lists_by_status").on(table.hospital_id, table.status, table.created_at),
     index("shift_lists_urgent").on(table.hospital_id, table.created_at).where(sql`urgent`),
     index("shift_lists_closing").on(table.deadline).where(sql`status in ('preferred', 'open')`),
     index("shift_lists_widening").on(table.wider_wave_at).where(sql`status = 'preferred'`),
@@ -117,6 +117,7 @@ export const shifts = pgTable(
       .on(table.list_id, table.skill_id, table.starts_at)
       .where(sql`status = 'open'`),
     index("shifts_by_hospital").on(table.hospital_id, table.starts_at),
+    index("shifts_unfilled").on(table.hospital_id, table.ends_at).where(sql`status = 'open'`),
     index("shifts_starting").on(table.starts_at).where(sql`awaiting_start`),
     index("shifts_rest_of").on(table.rest_of_id).where(sql`rest_of_id is not null`),
   ],
@@ -127,6 +128,8 @@ export const waveSteps = pgTable(
   "wave_steps",
   {
     id: primaryId(),
+    /** Orders the steps that go at the same time. */
+    seq: integer().generatedByDefaultAsIdentity(),
     list_id: listId(),
     group_ids: uuid().array().notNull(),
     /** Kept here because a step outlives a deleted group. */

@@ -46,7 +46,7 @@ export const users = pgTable(
       .on(sql`md5(${table.push_token})`)
       .where(sql`push_token is not null`),
     index("users_search").using("gin", table.search_text.op("gin_trgm_ops")),
-    index("users_by_name").on(table.name, table.id),
+    index("users_by_name").on(sql`fold_text(${table.name})`, table.id),
   ],
 );
 

@@ -3,6 +3,7 @@
 import { REQUEST_CAUSES, REQUEST_STATUSES, type Terms, WAVES } from "@wardwave/schemas";
 import { sql } from "drizzle-orm";
 import {
+  bigint,
   foreignKey,
   index,
   jsonb,
@@ -48,6 +49,8 @@ export const shiftRequests = pgTable(
   "shift_requests",
   {
     id: primaryId(),
+    /** The order of asking, which a clock cannot give within a millisecond. */
+    seq: bigint({ mode: "number" }).generatedByDefaultAsIdentity(),
     shift_id: uuid().notNull(),
     user_id: userId(),
     status: requestStatus().notNull().default("pending"),
