@@ -78,7 +78,11 @@ export const postingSummary = cover.extend({
 });
 export type PostingSummary = z.output<typeof postingSummary>;
 
-export const boardCell = cover.extend({ hospital_id: id, date: calendarDate });
+export const boardCell = cover.extend({
+  hospital_id: id,
+  date: calendarDate,
+  next_24h: count.describe("Its share of the total of that name."),
+});
 export type BoardCell = z.output<typeof boardCell>;
 
 export const board = z.object({

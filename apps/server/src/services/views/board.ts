@@ -46,7 +46,9 @@ const board = prepared<BoardParams, Board>(({ hospitalIds, now, from, to }) => {
   const cells = sql`
     select hospitals.id hospital_id, ${hospitalDate(sql`shifts.starts_at`)} date,
       sum(shifts.filled + ${unfilledSlots(now)}) slots, sum(shifts.filled) filled,
-      coalesce(sum(waiting.requests), 0) pending
+      coalesce(sum(waiting.requests), 0) pending,
+      coalesce(sum(${unfilledSlots(now)}) filter (where ${isGap(now)} and ${startsSoon(now)}), 0)
+        next_24h
     ${fromShifts}
     left join (select shift_id, count(*) requests ${waiting} group by shift_id) waiting
       on waiting.shift_id = shifts.id
