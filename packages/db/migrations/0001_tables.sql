@@ -80,7 +80,8 @@ CREATE TABLE "wave_steps" (
 	"group_ids" uuid[] NOT NULL,
 	"group_names" text[] NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
-	"sent_at" timestamp (3) with time zone
+	"sent_at" timestamp (3) with time zone,
+	"held" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "history" (
@@ -271,7 +272,7 @@ CREATE INDEX "shifts_unfilled" ON "shifts" USING btree ("hospital_id","ends_at")
 CREATE INDEX "shifts_starting" ON "shifts" USING btree ("starts_at") WHERE awaiting_start;--> statement-breakpoint
 CREATE INDEX "shifts_rest_of" ON "shifts" USING btree ("rest_of_id") WHERE rest_of_id is not null;--> statement-breakpoint
 CREATE INDEX "wave_steps_by_list" ON "wave_steps" USING btree ("list_id");--> statement-breakpoint
-CREATE INDEX "wave_steps_due" ON "wave_steps" USING btree ("due_at") WHERE sent_at is null;--> statement-breakpoint
+CREATE INDEX "wave_steps_due" ON "wave_steps" USING btree ("due_at") WHERE sent_at is null and not held;--> statement-breakpoint
 CREATE INDEX "history_by_list" ON "history" USING btree ("list_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint

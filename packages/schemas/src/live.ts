@@ -9,6 +9,8 @@ export interface ListChanged {
   list_id: string;
   seq: number;
   status: ListStatus;
+  /** Rises when the title, deadline or instant booking was edited. */
+  list_version: number;
   shifts: ShiftNews[];
 }
 

@@ -136,9 +136,11 @@ export const waveSteps = pgTable(
     group_names: text().array().notNull(),
     due_at: instant().notNull(),
     sent_at: instant(),
+    /** It fell due while its list was closed, so it waits for a reopening and not for a timer. */
+    held: boolean().notNull().default(false),
   },
   (table) => [
     index("wave_steps_by_list").on(table.list_id),
-    index("wave_steps_due").on(table.due_at).where(sql`sent_at is null`),
+    index("wave_steps_due").on(table.due_at).where(sql`sent_at is null and not held`),
   ],
 );
