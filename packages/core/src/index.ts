@@ -1,10 +1,12 @@
 /** Pure rules and wording that the server and the app share. */
 
 export * from "./calendar-entry";
+export * from "./drafts";
 export * from "./durations";
 export * from "./feed";
 export * from "./hospital-time";
 export * from "./links";
+export * from "./plan-steps";
 export * from "./plans";
 export * from "./request-progress";
 export * from "./sentences";
@@ -17,3 +19,4 @@ export * from "./terms";
 export * from "./time-labels";
 export * from "./timeline";
 export * from "./urgency";
+export * from "./urgent-times";
