@@ -1,6 +1,6 @@
 /** Turns the dates and clock times that people type into instants, and back. */
 
-import { spanProblem } from "@wardwave/schemas";
+import { calendarDate, spanProblem } from "@wardwave/schemas";
 import type { Span } from "./durations";
 import { addDays, instantsAt, isRealDate, localDate, localTime } from "./hospital-time";
 import { dateLabel } from "./time-labels";
@@ -44,6 +44,8 @@ export function readLocalMoment(
   if (!isRealDate(date)) {
     return refused("invalid", date ? `There is no such date as ${date}` : "Choose a date");
   }
+  const outOfRange = calendarDate.safeParse(date).error?.issues[0];
+  if (outOfRange) return refused("invalid", outOfRange.message);
   if (!/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) {
     return refused("invalid", "Enter a time, such as 08:00");
   }

@@ -14,7 +14,8 @@ const ROUND_TO = 5 * MINUTE;
 
 /** What can still be covered of a shift that has started, or null when too little is left. */
 export function restOfShift(shift: Span, now: Moment): Span | null {
-  const start = Math.ceil((millis(now) + TIME_TO_ANSWER) / ROUND_TO) * ROUND_TO;
+  const soonest = Math.ceil((millis(now) + TIME_TO_ANSWER) / ROUND_TO) * ROUND_TO;
+  const start = Math.max(soonest, millis(shift.starts_at));
   return start < millis(shift.ends_at) ? { starts_at: iso(start), ends_at: shift.ends_at } : null;
 }
 

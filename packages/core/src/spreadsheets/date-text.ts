@@ -1,6 +1,6 @@
 /** Reads a date however a spreadsheet spells it, without guessing between day and month. */
 
-import { calendarDate, DATE_ORDERS, type DateOrder } from "@wardwave/schemas";
+import { DATE_ORDERS, type DateOrder } from "@wardwave/schemas";
 import { addDays, formatDate, isRealDate, weekdayOf } from "../hospital-time";
 import { type CellReading, quoted, unclear, understood } from "./cell-text";
 
@@ -51,8 +51,6 @@ function readInOrder(text: string, order: DateOrder): CellReading<string> {
     return unclear(`${quoted(text)} is not a full date. Write it like 15 Mar 2032`);
   }
   if (!isRealDate(date)) return unclear(`There is no such date as ${quoted(text)}`);
-  const outOfRange = calendarDate.safeParse(date).error?.issues[0];
-  if (outOfRange) return unclear(`${outOfRange.message}, unlike ${quoted(text)}`);
   if (weekday >= 0 && weekday !== weekdayOf(date)) {
     return unclear(`Check ${quoted(text)}: ${formatDate(date, "D MMM YYYY [is a] dddd")}`);
   }

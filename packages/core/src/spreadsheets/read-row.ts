@@ -1,7 +1,7 @@
 /** Turns one row's text into a shift, or says everything that is wrong with it. */
 
 import { type Hospital, type ImportedShift, type Skill, shiftFields } from "@wardwave/schemas";
-import { type LocalSpan, readLocalSpan } from "../shift-times";
+import { type LocalSpan, readLocalSpan, type SpanProblem } from "../shift-times";
 import { quoted, type RowText } from "./cell-text";
 import { columnLabel } from "./columns";
 import type { DateReader } from "./date-text";
@@ -65,6 +65,10 @@ function detailProblem(field: Detail, written: string | undefined, message: stri
   return `${columnLabel(field)}: ${message.toLowerCase()}`;
 }
 
+function spanProblemText({ kind, message }: SpanProblem): string {
+  return kind === "repeated" ? `${message}: (first) or (second)` : message;
+}
+
 function readSlots(text = ""): number | null {
   if (!text) return 1;
   // "2.00" is a formatted 2, but "2.000" could be two thousand.
@@ -85,7 +89,7 @@ export function readRow(row: number, text: RowText, readers: RowReaders): Import
       !item && question ? [nameProblem(question)] : [],
     ),
     ...times.problems,
-    ...(span && !span.ok ? [span.problem.message] : []),
+    ...(span && !span.ok ? [spanProblemText(span.problem)] : []),
     ...(fields.error?.issues ?? []).map(({ path: [field], message }) =>
       detailProblem(field as Detail, text[field as Detail], message),
     ),

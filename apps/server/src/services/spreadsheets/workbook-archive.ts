@@ -12,6 +12,7 @@ import { FILE_LIMITS, oversized } from "./refusals";
 
 const MOST_ENTRIES = 20 * FILE_LIMITS.sheets;
 const MOST_TAGS = 8 * FILE_LIMITS.cells;
+const NEEDED_PART = /^xl\/(?!externalLinks|pivotCache|calcChain).*\.xml(?:\.rels)?$/;
 
 async function listEntries(archive: ZipFile): Promise<Entry[]> {
   if (archive.entryCount > MOST_ENTRIES) throw oversized();
@@ -49,7 +50,7 @@ function tidySheet(xml: string): string {
 /** The last row and column that any address in a sheet names. */
 function extentOf(xml: string): { rows: number; columns: number } {
   const extent = {
-    rows: countWithin(FILE_LIMITS.rows, /<(?:[^\s<>:/]+:)?row\b/g, xml),
+    rows: countWithin(FILE_LIMITS.rows, /[<:]row\b/g, xml),
     columns: 1,
   };
   for (const [, address = ""] of xml.matchAll(/\br\s*=\s*["']([^"'<>]*)/g)) {
@@ -69,12 +70,12 @@ export async function checkedWorkbook(bytes: Buffer): Promise<Buffer> {
   const left: Record<"rows" | "cells" | "tags", number> = { ...FILE_LIMITS, tags: MOST_TAGS };
 
   for (const entry of await listEntries(archive)) {
-    if (!/^xl\/(?!externalLinks|pivotCache|calcChain).*\.xml(?:\.rels)?$/.test(entry.fileName))
+    if (!NEEDED_PART.test(entry.fileName))
       continue;
     let xml = (await buffer(await archive.openReadStreamPromise(entry))).toString();
     left.tags -= countWithin(left.tags, /</g, xml);
-    countWithin(FILE_LIMITS.sheets, /<(?:[^\s<>:/]+:)?sheet\s/g, xml);
-    if (/<(?:[^\s<>:/]+:)?sheetData\b/.test(xml)) {
+    countWithin(FILE_LIMITS.sheets, /[<:]sheet\s/g, xml);
+    if (xml.includes("sheetData")) {
       xml = tidySheet(xml);
       const { rows, columns } = extentOf(xml);
       left.rows -= rows;
