@@ -70,8 +70,7 @@ export async function checkedWorkbook(bytes: Buffer): Promise<Buffer> {
   const left: Record<"rows" | "cells" | "tags", number> = { ...FILE_LIMITS, tags: MOST_TAGS };
 
   for (const entry of await listEntries(archive)) {
-    if (!NEEDED_PART.test(entry.fileName))
-      continue;
+    if (!NEEDED_PART.test(entry.fileName)) continue;
     let xml = (await buffer(await archive.openReadStreamPromise(entry))).toString();
     left.tags -= countWithin(left.tags, /</g, xml);
     countWithin(FILE_LIMITS.sheets, /[<:]sheet\s/g, xml);
