@@ -12,39 +12,56 @@ dayjs.extend(utc);
 dayjs.extend(timezone);
 
 const DATE = "YYYY-MM-DD";
-const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function formatterFor(zone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(zone) ??
-    new Intl.DateTimeFormat("en-US", {
-      timeZone: zone,
-      hourCycle: "h23",
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-    });
-  formatters.set(zone, formatter);
-  return formatter;
+type OffsetReader = (at: number) => number;
+
+function offsetReaderFor(zone: string): OffsetReader {
+  const formatter = new Intl.DateTimeFormat("en-US", {
+    timeZone: zone,
+    hourCycle: "h23",
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+  });
+
+  function exactly(at: number): number {
+    const parts = formatter.formatToParts(new Date(at));
+    const part = (type: string): number => Number(parts.find((each) => each.type === type)?.value);
+    const day = Date.UTC(part("year"), part("month") - 1, part("day"));
+    return day / MINUTE + (part("hour") % 24) * 60 + part("minute") - Math.floor(at / MINUTE);
+  }
+
+  const byDay = new Map<number, number>();
+  function atStartOf(day: number): number {
+    const offset = byDay.get(day) ?? exactly(day * DAY);
+    byDay.set(day, offset);
+    return offset;
+  }
+
+  // Intl is slow, above all on phones, so it is asked once a day unless the clocks change in it.
+  return (at) => {
+    const day = Math.floor(at / DAY);
+    return atStartOf(day) === atStartOf(day + 1) ? atStartOf(day) : exactly(at);
+  };
+}
+
+const offsetReaders = new Map<string, OffsetReader>();
+
+export function offsetMinutes(moment: Moment, zone: string): number {
+  const read = offsetReaders.get(zone) ?? offsetReaderFor(zone);
+  offsetReaders.set(zone, read);
+  return read(millis(moment));
 }
 
 /** The zone's wall clock to the minute, held as if it were UTC. */
 function wallClock(moment: Moment, zone: string): Dayjs {
-  const parts = formatterFor(zone).formatToParts(new Date(moment));
-  const part = (type: string): number => Number(parts.find((each) => each.type === type)?.value);
-  return dayjs.utc(
-    Date.UTC(part("year"), part("month") - 1, part("day"), part("hour") % 24, part("minute")),
-  );
+  return dayjs.utc((Math.floor(millis(moment) / MINUTE) + offsetMinutes(moment, zone)) * MINUTE);
 }
 
 export function deviceZone(): string {
   return dayjs.tz.guess();
-}
-
-export function offsetMinutes(moment: Moment, zone: string): number {
-  return wallClock(moment, zone).valueOf() / MINUTE - Math.floor(millis(moment) / MINUTE);
 }
 
 /** An instant on the zone's clock, in a dayjs pattern. */
@@ -67,9 +84,8 @@ export function instantsAt(date: string, time: string, zone: string): string[] {
   const wall = dayjs.utc(`${date}T${time}`).valueOf();
   const offsets = new Set([wall - DAY, wall + DAY].map((near) => offsetMinutes(near, zone)));
   return [...offsets]
-    .map((offset) => wall - offset * MINUTE)
-    .filter((candidate) => wallClock(candidate, zone).valueOf() === wall)
-    .map(iso)
+    .filter((offset) => offsetMinutes(wall - offset * MINUTE, zone) === offset)
+    .map((offset) => iso(wall - offset * MINUTE))
     .sort();
 }
 
