@@ -64,6 +64,7 @@ CREATE TABLE "shifts" (
 	"changed_at" timestamp (3) with time zone,
 	"previous_terms" jsonb,
 	"offered_at" timestamp (3) with time zone,
+	"offered_version" integer,
 	"awaiting_start" boolean DEFAULT false NOT NULL,
 	"rest_of_id" uuid,
 	CONSTRAINT "shifts_times" UNIQUE("id","starts_at","ends_at"),

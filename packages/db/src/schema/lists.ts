@@ -99,8 +99,9 @@ export const shifts = pgTable(
     /** When the terms last changed after publishing, and what they were before. */
     changed_at: instant(),
     previous_terms: jsonb().$type<Terms>(),
-    /** When this version was last offered on demand, so that a double tap offers it once. */
     offered_at: instant(),
+    /** The version last offered on demand, so that a double tap offers it once. */
+    offered_version: integer(),
     /** Published, and the timer for its start has yet to run. */
     awaiting_start: boolean().notNull().default(false),
     /** The started shift whose remaining hours this one covers. */
