@@ -1,0 +1,96 @@
+/** Posts the remaining hours of a shift that has started as urgent cover. */
+
+import { randomUUID } from "node:crypto";
+import { restOfShift, WIDE_OUTLINE } from "@wardwave/core";
+import { preferredGroups, rowsOf, shifts } from "@wardwave/db";
+import type { PlanOutline } from "@wardwave/schemas";
+import { desc, sql } from "drizzle-orm";
+import { Refusal } from "../../refusal";
+import { type Act, onShift, record, touchRequests } from "../change/change";
+import { requireNotCancelled, type Saved } from "../change/edits";
+import type { LockedList } from "../change/locks";
+import { postUrgentCover } from "../lists/urgent-cover";
+import { lastUrgentPlans } from "../lists/urgent-options";
+import { shiftName } from "../messages/shift-notices";
+import { wasTurnedDown } from "../rules/booking";
+import { type ListedShift, lockManagedShift } from "./stored-shift";
+
+/** The hospital's urgent plan, starting with at least everyone whom the first list had reached. */
+async function repostPlan({ tx }: Act, list: LockedList): Promise<PlanOutline> {
+  const usual = (await lastUrgentPlans(tx, [list.hospital_id]))[list.hospital_id];
+  if (list.opened_at || usual?.groups.length === 0) return WIDE_OUTLINE;
+  const reached = await tx
+    .select({ id: preferredGroups.id })
+    .from(preferredGroups)
+    .where(sql`id in (
+      select unnest(group_ids) from wave_steps where list_id = ${list.id} and sent_at is not null
+    )`);
+  const groups = [...new Set([...reached.map(({ id }) => id), ...(usual?.groups ?? [])])];
+  if (groups.length === 0) {
+    throw new Refusal(
+      "not_open",
+      "This list's groups have been deleted. Open it to the wider pool instead.",
+    );
+  }
+  return { later: [], wider: null, ...usual, groups };
+}
+
+/** Gives the new shift. Slots that were reposted before are not posted twice. */
+export async function repostRest(
+  change: Act,
+  { list, shift }: ListedShift,
+  wide: boolean,
+): Promise<Saved> {
+  const earlier = await change.tx
+    .select({ id: shifts.id, slots: shifts.slots })
+    .from(shifts)
+    .where(sql`rest_of_id = ${shift.id} and status <> 'cancelled'`)
+    .orderBy(desc(shifts.created_at));
+  const slots = earlier.reduce((gap, repost) => gap - repost.slots, shift.slots - shift.filled);
+  if (slots <= 0 && earlier[0]) return { id: earlier[0].id, isNew: false };
+
+  requireNotCancelled(shift, "shift");
+  if (slots <= 0) throw new Refusal("full", "This shift has no slot to repost.");
+  if (list.status === "draft" || shift.starts_at > change.now) {
+    throw new Refusal("not_open", "Only a published shift that has started can be reposted.");
+  }
+  const rest = restOfShift(shift, change.now);
+  if (!rest)
+    throw new Refusal("not_open", "Too little of this shift is left to find cover for it.");
+
+  const id = randomUUID();
+  const { ward, skill_id, rate_note, notes } = shift;
+  await postUrgentCover(change, {
+    hospital_id: list.hospital_id,
+    instant_booking: list.instant_booking,
+    plan: wide ? WIDE_OUTLINE : await repostPlan(change, list),
+    shift: { id, ward, skill_id, rate_note, notes, slots, ...rest, rest_of_id: shift.id },
+  });
+  await spareTheTurnedDown(change, shift.id);
+  touchRequests(change, list.id);
+  record(
+    change,
+    onShift(shift),
+    "reposted",
+    `Reposted the rest of ${shiftName(shift, list.timezone)}`,
+  );
+  return { id, isNew: true };
+}
+
+/** Someone who has just gone home sick is not asked to cover the rest of their own shift. */
+async function spareTheTurnedDown(change: Act, shiftId: string): Promise<void> {
+  const spared = await rowsOf<{ user_id: string }>(
+    change.tx,
+    sql`update invites set passed_at = ${change.now} from shifts
+      where shifts.id = ${shiftId} and ${wasTurnedDown(sql`invites.user_id`)}
+        and invites.list_id in (select list_id from shifts rest where rest.rest_of_id = ${shiftId})
+      returning invites.user_id`,
+  );
+  for (const notice of change.notices.filter(({ topic }) => topic === "invite")) {
+    notice.userIds = notice.userIds.filter((id) => !spared.some((row) => row.user_id === id));
+  }
+}
+
+export async function repostShift(change: Act, shiftId: string, wide: boolean): Promise<Saved> {
+  return repostRest(change, await lockManagedShift(change, shiftId), wide);
+}
