@@ -1,0 +1,69 @@
+/** The one way that a slot is taken: a confirm, an assignment and an instant booking alike. */
+
+import { CONFIRM_REFUSAL_TEXT, termsOf } from "@wardwave/core";
+import { shiftRequests, shifts } from "@wardwave/db";
+import { eq } from "drizzle-orm";
+import { Refusal } from "../../refusal";
+import type { Change } from "../change/change";
+import { settleStatuses } from "../lists/list-state";
+import { confirmed } from "../messages/shift-notices";
+import { shiftReminderAt } from "../rules/reminder-times";
+import { type ListedShift, updateShift } from "../shifts/stored-shift";
+import { lapseRequests } from "./end-requests";
+import { hospitalsNearby, refreshHospitals } from "./nearby";
+import { type ListedRequest, noteRequest } from "./stored-request";
+
+/** How a booking came about. Where `agreed`, the person accepted the current terms in that act. */
+const WAYS = {
+  confirmed: { cause: "decision", agreed: false, what: (name: string) => `Confirmed ${name} for` },
+  agreed: {
+    cause: "decision",
+    agreed: true,
+    what: (name: string) => `Confirmed ${name}, who agreed to the terms outside the app, for`,
+  },
+  assigned: { cause: "assigned", agreed: true, what: (name: string) => `Assigned ${name} to` },
+  booked: { cause: "instant", agreed: true, what: () => "Booked" },
+} as const;
+
+/** A full shift keeps no pending requests, and may be the last that its list was open for. */
+export async function settleIfFull(change: Change, { list, shift }: ListedShift): Promise<void> {
+  if (shift.status !== "filled") return;
+  await lapseRequests(change, [list], eq(shifts.id, shift.id), "filled");
+  await settleStatuses(change, [list]);
+}
+
+/** The list and the person must have been locked before the request was read. */
+export async function book(
+  change: Change,
+  listed: ListedRequest,
+  way: keyof typeof WAYS,
+): Promise<void> {
+  const { request, shift, refusal } = listed;
+  const { cause, agreed, what } = WAYS[way];
+  if (request.status === "confirmed") return;
+  if (refusal && !(agreed && refusal === "unacknowledged")) {
+    throw new Refusal(refusal, CONFIRM_REFUSAL_TEXT[refusal]);
+  }
+
+  const booked = await change.tx
+    .update(shiftRequests)
+    .set({
+      status: "confirmed",
+      cause,
+      confirmed_at: change.now,
+      decided_at: change.now,
+      remind_at: shiftReminderAt(change.now),
+      ...(agreed && { agreed_terms: termsOf(shift) }),
+    })
+    .where(eq(shiftRequests.id, request.id))
+    .returning({ nearby: hospitalsNearby });
+  await updateShift(change, shift, { filled: shift.filled + 1 });
+
+  refreshHospitals(change, booked);
+  change.notices.push({ ...confirmed(listed), userIds: [request.user_id] });
+  noteRequest(change, listed, request.user_id, {
+    action: "confirmed",
+    what: what(request.user_name),
+  });
+  await settleIfFull(change, listed);
+}
