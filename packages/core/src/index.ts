@@ -1,6 +1,7 @@
 /** Pure rules and wording that the server and the app share. */
 
 export * from "./calendar-entry";
+export * from "./deciding";
 export * from "./drafts";
 export * from "./durations";
 export * from "./feed";
