@@ -1,6 +1,6 @@
 /** Changes a list's title, deadline, wider wave or instant booking. */
 
-import { momentLabel } from "@wardwave/core";
+import { momentLabel, waveTimeProblem } from "@wardwave/core";
 import type { ListChanges, PostingChanges } from "@wardwave/schemas";
 import { invalid } from "../../refusal";
 import { type Act, onList, record } from "../change/change";
@@ -10,7 +10,7 @@ import { changeSentence } from "../messages/shift-notices";
 import { advanceLists } from "../waves/advance";
 import { readSteps } from "../waves/steps";
 import { moveDeadline, reviseList } from "./list-state";
-import { deadlineProblem, waveTimeProblem } from "./publish-problems";
+import { deadlineProblem } from "./publish-problems";
 
 type Edits = Omit<ListChanges, "version">;
 
@@ -22,7 +22,7 @@ async function requireTimesInOrder(change: Act, list: LockedList, edits: Edits):
   if (edits.wider_wave_at) {
     const problem = list.opened_at
       ? "The wider pool has already been invited"
-      : waveTimeProblem(edits.wider_wave_at, now, deadline);
+      : waveTimeProblem({ at: edits.wider_wave_at }, { now, deadline });
     if (problem) throw invalid("wider_wave_at", problem);
   }
   if (!edits.deadline || list.opened_at) return;

@@ -1,5 +1,6 @@
 /** What stops a plan from going out. Each problem points at its field, and its shift or list. */
 
+import { waveTimeProblem } from "@wardwave/core";
 import type { Plan } from "@wardwave/schemas";
 import { sql } from "drizzle-orm";
 import { Refusal } from "../../refusal";
@@ -33,11 +34,6 @@ export function deadlineProblem(deadline: string, now: string): string | null {
   return deadline > now ? null : "The deadline has already passed";
 }
 
-export function waveTimeProblem(at: string, now: string, deadline: string): string | null {
-  if (at <= now) return "A wave's time must be in the future";
-  return at < deadline ? null : "A wave must go before the deadline";
-}
-
 function draftProblems(list: LockedList, shifts: NamedShift[], now: string): Problem[] {
   const isEmpty = shifts.every((shift) => shift.status === "cancelled");
   return [
@@ -60,6 +56,7 @@ function draftProblems(list: LockedList, shifts: NamedShift[], now: string): Pro
 function ladderProblems({ list, plan }: Publication, known: KnownGroup[], now: string): Problem[] {
   if (plan.wide) return [];
   const { groups = [], later = [] } = plan;
+  const bounds = { now, deadline: list.deadline };
   const isDraft = list.status === "draft";
   const widerAt = plan.wider_wave_at === undefined ? list.wider_wave_at : plan.wider_wave_at;
   const widerIsNew = isDraft || widerAt !== list.wider_wave_at;
@@ -80,14 +77,14 @@ function ladderProblems({ list, plan }: Publication, known: KnownGroup[], now: s
     },
     {
       field: "wider_wave_at",
-      message: widerAt && widerIsNew ? waveTimeProblem(widerAt, now, list.deadline) : null,
+      message: widerAt && widerIsNew ? waveTimeProblem({ at: widerAt }, bounds) : null,
     },
     ...later.flatMap(({ groups: ids, at }, index) => [
       { field: `later.${index}.groups`, message: strangers(ids) },
       {
         field: `later.${index}.at`,
         message:
-          waveTimeProblem(at, now, list.deadline) ??
+          waveTimeProblem({ at }, bounds) ??
           (widerAt && at > widerAt ? "A group's wave must go before the wider pool" : null),
       },
     ]),

@@ -1,6 +1,6 @@
 /** A list's ladder of preferred groups. */
 
-import { listed, momentLabel } from "@wardwave/core";
+import { listed, momentLabel, waveTimeProblem } from "@wardwave/core";
 import { uuids, waveSteps } from "@wardwave/db";
 import { eq, sql } from "drizzle-orm";
 import { found, invalid, Refusal } from "../../refusal";
@@ -8,7 +8,6 @@ import { type Act, type Change, onList, record, touchRequests } from "../change/
 import { requireVersion } from "../change/edits";
 import { type LockedList, lockManagedList } from "../change/locks";
 import { reviseList } from "../lists/list-state";
-import { waveTimeProblem } from "../lists/publish-problems";
 
 export type Step = typeof waveSteps.$inferSelect;
 
@@ -84,7 +83,7 @@ export async function moveWave(
   if (step.due_at === at) return;
   requireWaiting(step);
   requireVersion(list, version, "list");
-  const problem = waveTimeProblem(at, change.now, list.deadline);
+  const problem = waveTimeProblem({ at }, { now: change.now, deadline: list.deadline });
   if (problem) throw invalid("at", problem);
 
   await change.tx
