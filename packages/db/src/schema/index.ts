@@ -1,3 +1,4 @@
+export * from "./auth";
 export * from "./deliveries";
 export * from "./lists";
 export * from "./messages";
