@@ -2,7 +2,7 @@
 
 import type { EndpointName, Endpoints, PathParam, ReplyOf } from "@wardwave/schemas";
 import type { z } from "zod";
-import type { Caller } from "../services/caller";
+import type { SignedIn } from "../services/accounts/sessions";
 import type { ServiceContext } from "../services/context";
 
 /** A reply that needs more than the endpoint's usual status and headers. */
@@ -20,7 +20,7 @@ export function created<Body>(body: Body, isNew: boolean): Answer<Body> {
 
 export interface Call<Name extends EndpointName, Route = Endpoints[Name]> {
   context: ServiceContext;
-  caller: Route extends { access: "public" } ? null : Caller;
+  caller: Route extends { access: "public" } ? null : SignedIn;
   params: Record<PathParam<Endpoints[Name]["path"]>, string>;
   query: Route extends { query: infer Query } ? z.output<Query> : undefined;
   body: Route extends { body: infer Body }

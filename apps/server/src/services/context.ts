@@ -10,6 +10,8 @@ export interface Clock {
   now(): Date;
 }
 
+export const systemClock: Clock = { now: () => new Date() };
+
 export interface ServiceContext {
   db: Database;
   clock: Clock;
@@ -21,4 +23,6 @@ export interface ServiceContext {
   defaultCountry?: CountryCode;
   /** Called after a commit, to send live events and wake the deliveries. It never throws. */
   announce(news: News): void;
+  /** Starts an email that goes ahead of the queue, whatever the person's preferences. */
+  emailNow(address: string, title: string, body: string): void;
 }

@@ -23,4 +23,6 @@ export interface News {
   lists?: ListNews[];
   notifications?: NotificationNews[];
   refresh?: RefreshNews[];
+  /** Their live connections are closed. */
+  endedSessions?: number[];
 }

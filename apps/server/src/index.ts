@@ -1,0 +1,12 @@
+/** The server as a library. The `wardwave` program, in cli/, is built from the same parts. */
+
+export { createLog } from "./log";
+export type * from "./senders/sender";
+export { createSmtpSender } from "./senders/smtp";
+export * from "./server";
+export { openSession } from "./services/accounts/sessions";
+export * from "./services/context";
+export * from "./services/operator/accounts";
+export * from "./services/operator/catalogue";
+export type * from "./services/operator/context";
+export * from "./settings";
