@@ -5,3 +5,4 @@ export * from "./export-rows";
 export * from "./formula-guard";
 export * from "./read-row";
 export * from "./read-worksheet";
+export * from "./review";
