@@ -1,0 +1,52 @@
+/** Picks the light or dark tokens, and dresses Paper in them. */
+
+import { useColorScheme, useWindowDimensions } from "react-native";
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { type Colors, DARK, FONT, LIGHT, type Tone, WIDE_FROM } from "./tokens";
+
+/** A colour that text or an icon can take. */
+export type Ink = "text" | "muted" | "primary" | "onPrimary" | "danger" | Tone;
+
+export function useColors(): Colors {
+  return useColorScheme() === "dark" ? DARK : LIGHT;
+}
+
+function isTone(ink: Ink): ink is Tone {
+  return ink in LIGHT.tones;
+}
+
+export function useInk(ink: Ink): string {
+  const colors = useColors();
+  return isTone(ink) ? colors.tones[ink].text : colors[ink];
+}
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDE_FROM;
+}
+
+function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: FONT.text } }),
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      background: colors.background,
+      surface: colors.background,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      outlineVariant: colors.hairline,
+      error: colors.danger,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+const PAPER_LIGHT = paperTheme(MD3LightTheme, LIGHT);
+const PAPER_DARK = paperTheme(MD3DarkTheme, DARK);
+
+export function usePaperTheme(): MD3Theme {
+  return useColors() === DARK ? PAPER_DARK : PAPER_LIGHT;
+}
