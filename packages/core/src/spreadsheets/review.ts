@@ -26,7 +26,12 @@ function asEdited(row: ImportRow, shift: ImportedShift, catalogue: ImportCatalog
   if (!hospital) return row;
   return {
     row: row.row,
-    text: { ...row.text, ward: shift.ward, rate_note: shift.rate_note ?? "", notes: shift.notes ?? "" },
+    text: {
+      ...row.text,
+      ward: shift.ward,
+      rate_note: shift.rate_note ?? "",
+      notes: shift.notes ?? "",
+    },
     hospital,
     skill: catalogue.skills.find(({ id }) => id === shift.skill_id),
     times: toLocalSpan(shift, hospital.timezone),
