@@ -44,6 +44,8 @@ describe("importing", () => {
     ["day-first dates", dated("$3/$2/$1")],
     ["month-first dates", dated("$2-$3-$1")],
     ["dates with no separator", dated("$1$2$3")],
+    ["commas in its times", separated(";").replace(/(\d\d):/g, "$1,")],
+    ["full-width digits", clean.replace(",2,", ",２,")],
     ["title rows", `Spring cover, all sites\nDraft 2\n\n${clean}`],
     ["blank rows", clean.replace(/\r?\n/g, "\n,,,,,,,,\n\n")],
   ])("the same file with %s gives the same shifts", async (_, text) => {

@@ -2,7 +2,7 @@
 
 import { type Hospital, type ImportedShift, type Skill, shiftFields } from "@wardwave/schemas";
 import { type LocalSpan, readLocalSpan, type SpanProblem } from "../shift-times";
-import { quoted, type RowText } from "./cell-text";
+import { plain, quoted, type RowText } from "./cell-text";
 import { columnLabel } from "./columns";
 import type { DateReader } from "./date-text";
 import { readRowTimes } from "./row-times";
@@ -69,7 +69,7 @@ function spanProblemText({ kind, message }: SpanProblem): string {
   return kind === "repeated" ? `${message}: (first) or (second)` : message;
 }
 
-function readSlots(text = ""): number | null {
+function readSlots(text: string): number | null {
   if (!text) return 1;
   // "2.00" is a formatted 2, but "2.000" could be two thousand.
   return /^\d{1,9}(?:[.,]00?)?$/.test(text) ? Number.parseInt(text, 10) : null;
@@ -81,7 +81,7 @@ export function readRow(row: number, text: RowText, readers: RowReaders): Import
   const zone = hospital.item?.timezone;
   const times = readRowTimes(text, readers.dates, zone);
   const span = zone && times.problems.length === 0 ? readLocalSpan(times.local, zone) : null;
-  const slots = readSlots(text.slots);
+  const slots = readSlots(plain(text.slots));
   const fields = details.safeParse({ rate_note: null, notes: null, ...text, slots });
 
   const problems = [
