@@ -13,7 +13,6 @@ export const spreadsheetHandlers: Handlers<typeof spreadsheetEndpoints> = {
   readImportCells: async ({ body }) => ({ sheets: await readCells(body) }),
   exportPosting: async ({ context, caller, params }) => {
     const posting = await readPosting(context, caller, params.id);
-    const fileName = exportFileName(posting.lists[0]?.title ?? "");
-    return new Answer(postingCsv(posting), { fileName });
+    return new Answer(postingCsv(posting), { fileName: exportFileName(posting) });
   },
 };

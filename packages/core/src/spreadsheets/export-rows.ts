@@ -49,8 +49,9 @@ export function exportRows({ lists }: Posting): string[][] {
   return [HEADINGS, ...rows];
 }
 
-/** A list's title as a name that every file system takes. */
-export function exportFileName(title: string): string {
+/** A posting's title as a name that every file system takes. */
+export function exportFileName({ lists }: Posting): string {
+  const title = lists[0]?.title ?? "";
   const safe = [...title].map((letter) => (letter < " " ? " " : letter)).join("");
   return `${safe.replace(/[\s/\\:*?"<>|.%#]+/g, " ").trim() || "Shifts"}.csv`;
 }

@@ -1,6 +1,7 @@
 /** Lays what an administrator did to single rows over what was read from the sheet. */
 
 import type { ImportedShift } from "@wardwave/schemas";
+import { listed } from "../sentences";
 import { toLocalSpan } from "../shift-times";
 import type { ImportRow } from "./read-row";
 import type { ImportCatalogue } from "./read-worksheet";
@@ -64,4 +65,13 @@ export function reviewRows(
     firstRows.set(key, sameAs ?? row.row);
     return { reading, edited, state: "ready", sameAs };
   });
+}
+
+const ROWS_NAMED = 8;
+
+/** "Row 3", "Rows 3, 4 and 6", or the first few and how many more. */
+export function rowsLabel(rows: readonly number[]): string {
+  const named = rows.slice(0, ROWS_NAMED).map(String);
+  const more = rows.length > ROWS_NAMED ? [`${rows.length - ROWS_NAMED} more`] : [];
+  return `${rows.length === 1 ? "Row" : "Rows"} ${listed([...named, ...more])}`;
 }
