@@ -34,6 +34,7 @@ export function mailboxApp(letters: Letters, appUrl: string): Express {
     app.get(`/fonts/${name}.ttf`, (_, response) => response.sendFile(path, { dotfiles: "allow" }));
   }
 
+  app.get("/favicon.ico", (_, response) => response.sendStatus(204));
   app.get("/messages", (_, response) => response.json(letters.latest));
 
   app.get("/events", (_, response) => {

@@ -79,7 +79,7 @@ strong {
 }
 code {
   font:
-    13px / 22px Mono,
+    12px / 22px Mono,
     monospace;
 }
 fieldset {
