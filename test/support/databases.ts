@@ -2,9 +2,15 @@
 
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
+import { cp, mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
-import { type DatabaseHandle, openInMemory, openPostgres, schemaVersion } from "@wardwave/db";
+import {
+  type DatabaseHandle,
+  openEmbedded,
+  openInMemory,
+  openPostgres,
+  schemaVersion,
+} from "@wardwave/db";
 import pg from "pg";
 
 export type DatabaseKind = "embedded" | "postgres";
@@ -22,6 +28,18 @@ async function embeddedTemplate(): Promise<Blob> {
     await database.close();
   }
   return new Blob([await readFile(file)]);
+}
+
+/** Fills a DATA_DIR with an empty embedded database. */
+export async function createEmbeddedFolder(folder: string) {
+  const template = `${CACHE}/embedded-${schemaVersion()}`;
+  if (!existsSync(template)) {
+    const partial = `${template}.${randomUUID()}`;
+    await (await openEmbedded(partial)).close();
+    // Another test file may have made it meanwhile.
+    await rename(partial, template).catch(() => rm(partial, { recursive: true }));
+  }
+  await cp(template, folder, { recursive: true });
 }
 
 async function withClient(url: string, work: (client: pg.Client) => Promise<unknown>) {

@@ -8,22 +8,27 @@ import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import { type Actor, clientFor } from "./builders";
-import { createPostgresDatabase, type DatabaseKind } from "./databases";
+import { createEmbeddedFolder, createPostgresDatabase, type DatabaseKind } from "./databases";
 import { eventually } from "./eventually";
 import { startSmtpInbox } from "./smtp-inbox";
 
 type Environment = Record<string, string | undefined>;
 
-/** WARDWAVE_BIN points the tests at an installed copy. */
-const PROGRAM =
-  process.env.WARDWAVE_BIN ??
-  fileURLToPath(new URL("../../dist/bin/wardwave.mjs", import.meta.url));
+const BUILT = fileURLToPath(new URL("../../dist/bin/wardwave.mjs", import.meta.url));
+
+/** WARDWAVE_BIN, among the settings, names an installed copy to run instead. */
+function programFor(settings: Environment) {
+  return settings.WARDWAVE_BIN ?? BUILT;
+}
 
 /** The program gets only these settings, and none from the shell. */
 export function runWardwave(args: string[], env: Environment) {
   return new Promise<{ status: number | null; stdout: string; stderr: string }>((resolve) => {
-    const child = execFile(process.execPath, [PROGRAM, ...args], { env }, (_, stdout, stderr) =>
-      resolve({ status: child.exitCode, stdout, stderr }),
+    const child = execFile(
+      process.execPath,
+      [programFor(env), ...args],
+      { env },
+      (_, stdout, stderr) => resolve({ status: child.exitCode, stdout, stderr }),
     );
   });
 }
@@ -32,7 +37,9 @@ export type ServeProcess = Awaited<ReturnType<typeof spawnServe>>;
 
 /** Resolves once `wardwave serve` is listening. */
 export async function spawnServe(settings: Environment) {
-  const child = spawn(process.execPath, [PROGRAM, "serve"], { env: { PORT: "0", ...settings } });
+  const child = spawn(process.execPath, [programFor(settings), "serve"], {
+    env: { PORT: "0", ...settings },
+  });
   const lines: string[] = [];
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on("line", (line) => lines.push(line));
@@ -75,6 +82,7 @@ export async function createInstallation(kind: DatabaseKind, extra: Environment 
     ...inbox.settings,
     ...extra,
   };
+  if (!database && !extra.DATA_DIR) await createEmbeddedFolder(settings.DATA_DIR);
   const servers: ServeProcess[] = [];
 
   return {
