@@ -80,7 +80,7 @@ export function readLocalSpan(local: LocalSpan, zone: string): Reading<Span, Spa
     : { ok: true, value: span };
 }
 
-function impliedEndDate({ date, start, end }: LocalSpan): string {
+export function impliedEndDate({ date, start, end }: LocalSpan): string {
   return end <= start ? addDays(date, 1) : date;
 }
 

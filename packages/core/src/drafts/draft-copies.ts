@@ -114,3 +114,15 @@ export function suggestedDeadline({ sections }: Draft, now: Moment): string | nu
   const evening = instantOrNull(addDays(localDate(start, zone), -1), USUAL_DEADLINE, zone);
   return evening && millis(evening) > millis(now) + 12 * HOUR ? evening : start;
 }
+
+/** After an edit to the shifts: a deadline that nobody has chosen follows the first of them. */
+export function withDeadlineFollowing(before: Draft, after: Draft, now: Moment): Draft {
+  if (before.deadline && before.deadline !== suggestedDeadline(before, now)) return after;
+  return { ...after, deadline: suggestedDeadline(after, now) ?? after.deadline };
+}
+
+/** A deadline that was moved on with its list may still have passed. */
+export function withUsableDeadline(draft: Draft, now: Moment): Draft {
+  const ahead = draft.deadline && millis(draft.deadline) > millis(now);
+  return ahead ? draft : { ...draft, deadline: suggestedDeadline(draft, now) };
+}

@@ -82,6 +82,15 @@ export function withoutShifts(draft: Draft, shiftIds: string[]): Draft {
   });
 }
 
+/** The same contents as a draft of its own, since no id can be used twice. */
+export function withNewIds(draft: Draft, newId: IdSource): Draft {
+  return mapSections({ ...draft, id: newId() }, (section) => ({
+    ...section,
+    id: newId(),
+    shifts: inStartOrder(section.shifts.map((shift) => ({ ...shift, id: newId() }))),
+  }));
+}
+
 /** Why this many more shifts would not fit, or null when they would. */
 export function roomProblem(draft: Draft, more: number): string | null {
   const room = LIMITS.shiftsPerPosting - shiftsOfDraft(draft).length;

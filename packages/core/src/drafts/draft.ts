@@ -8,9 +8,17 @@ import {
   type PlanOutline,
   type Posting,
 } from "@wardwave/schemas";
+import { dequal } from "dequal";
 import { WIDE_OUTLINE } from "../plans";
 import { counted } from "../sentences";
-import { type DraftShift, draftShiftOf, inStartOrder, isFlagged } from "./draft-shift";
+import { dateLabel } from "../time-labels";
+import {
+  clockTimesOf,
+  type DraftShift,
+  draftShiftOf,
+  inStartOrder,
+  isFlagged,
+} from "./draft-shift";
 
 /** One hospital's part, which the server stores as a list with the same id. */
 export interface DraftSection {
@@ -62,6 +70,18 @@ export function draftTotalsLabel(draft: Draft): string {
   return totals.join(" · ");
 }
 
+/** "Mon 18 Jan – Fri 22 Jan": the first and last days on which a shift starts. */
+export function draftDatesLabel({ sections }: Draft): string {
+  const dates = sections
+    .flatMap(({ hospital, shifts }) =>
+      [shifts[0], shifts.at(-1)].flatMap((shift) =>
+        shift ? clockTimesOf(shift, hospital.timezone).date : [],
+      ),
+    )
+    .sort();
+  return [...new Set([...dates.slice(0, 1), ...dates.slice(-1)])].map(dateLabel).join(" – ");
+}
+
 /** Messages by what they are about: `title`, `deadline`, `lists`, or a section's or shift's id. */
 export type DraftProblems = Record<string, string>;
 
@@ -88,7 +108,13 @@ export function draftBody(draft: Draft): Omit<NewPosting, "id"> | null {
     plan,
     shifts: shifts.flatMap(({ times, ...rest }) => (isFlagged(times) ? [] : { ...rest, ...times })),
   }));
-  return { title, deadline, instant_booking, lists };
+  return { title: listTitle.parse(title), deadline, instant_booking, lists };
+}
+
+/** Whether the server would hold the same for both. */
+export function storedAlike(one: Draft, other: Draft): boolean {
+  const body = draftBody(one);
+  return body !== null && dequal(body, draftBody(other));
 }
 
 /** Files each of a refusal's `fields` under the shift, section or heading field that it is about. */
@@ -100,8 +126,9 @@ export function draftProblemsOf(
   for (const [path, message] of Object.entries(refusal.fields)) {
     const [field = path, listIndex, part, shiftIndex] = path.split(".");
     const section = sent.sections[Number(listIndex)];
-    const shift = part === "shifts" ? section?.shifts[Number(shiftIndex)] : undefined;
-    const subject = refusal.subjects[path] ?? shift?.id ?? section?.id ?? field;
+    const aboutShift = part === "shifts" && shiftIndex !== undefined;
+    const shiftId = refusal.subjects[path] ?? section?.shifts[Number(shiftIndex)]?.id;
+    const subject = (aboutShift ? shiftId : section?.id) ?? field;
     // Every hospital's list has the deadline, but the editor has one field for them all.
     problems[path.endsWith("deadline") ? "deadline" : subject] ??= message;
   }

@@ -14,15 +14,19 @@ import {
   draftOfPosting,
   draftProblemsOf,
   draftTotalsLabel,
+  locateProblems,
   mergeDrafts,
   type PlacedShift,
+  publishWarnings,
   repeatDates,
   repeatProblem,
   roomProblem,
   shiftsOfDraft,
+  standingProblems,
   suggestedDeadline,
   timesMoved,
   weeksToPassToday,
+  withDeadlineFollowing,
   withoutSection,
   withoutShifts,
   withSectionMoved,
@@ -243,6 +247,45 @@ describe("two administrators' edits", () => {
     const theirs = withoutSection(base, sectionId(base, 0));
     expect(mergeDrafts({ base, mine, theirs }, "mine", wording).clashes).toEqual([
       { label: "Northgate", mine: "Kept, with 3 shifts", theirs: "Removed" },
+    ]);
+  });
+});
+
+describe("checks before publishing", () => {
+  const now = "2032-03-01T09:00Z";
+
+  it("moves a suggested deadline with the first shift, and never a chosen one", () => {
+    const add = (draft: Draft, date: string) =>
+      withDeadlineFollowing(draft, put(draft, placed(date)), now);
+    const suggested = add(blankDraft(newId()), "2032-03-22");
+    expect(suggested.deadline).toBe("2032-03-21T18:00:00.000Z");
+    expect(add(suggested, "2032-03-15").deadline).toBe("2032-03-14T18:00:00.000Z");
+    const chosen = { ...suggested, deadline: "2032-03-19T12:00:00.000Z" };
+    expect(add(chosen, "2032-03-15").deadline).toBe(chosen.deadline);
+  });
+
+  it("keeps each problem until its own subject is edited", () => {
+    const [first, second] = [placed("2032-02-02"), placed("2032-02-03")];
+    const refused = draftWith(first, second);
+    const problems = { [second.shift.id]: "later", [first.shift.id]: "sooner", deadline: "passed" };
+    const left = (draft: Draft) =>
+      locateProblems(draft, standingProblems(problems, refused, draft)).map((each) => each.message);
+    expect(left({ ...refused, title: "April" })).toEqual(["passed", "sooner", "later"]);
+    expect(left(put(refused, changed(first, { slots: 3 })))).toEqual(["passed", "later"]);
+    expect(left(withoutShifts({ ...refused, deadline: null }, [second.shift.id]))).toEqual([
+      "sooner",
+    ]);
+  });
+
+  it("warns of a skill that nobody has and a wave that reaches nobody, by hospital", () => {
+    const draft = draftWith(placed("2032-03-22"), placed("2032-03-22", "08:00", "16:00", lakeview));
+    const reaches = [
+      { hospital_id: northgate.id, steps: [], wider: 4, uncovered_skill_ids: [] },
+      { hospital_id: lakeview.id, steps: [], wider: 0, uncovered_skill_ids: [skill_id] },
+    ];
+    expect(publishWarnings(draft, reaches, () => "Perfusion")).toEqual([
+      "Nobody at Lakeview is verified for Perfusion",
+      "Nobody would be invited at Lakeview",
     ]);
   });
 });
