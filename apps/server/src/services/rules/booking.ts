@@ -92,13 +92,14 @@ export function confirmRefusal(
   end`;
 }
 
-/** An administrator declined or released them on this shift. Needs `shifts`. */
+/** Everyone declined or released on this shift, or on the one it is the rest of. Needs `shifts`. */
+export const turnedDown = sql`select earlier.user_id from shift_requests earlier
+  where earlier.shift_id = any(array[shifts.id, shifts.rest_of_id])
+    and (earlier.cause = 'released' or (earlier.status = 'declined' and earlier.cause = 'decision'))`;
+
+/** Needs `shifts`. */
 export function wasTurnedDown(userId: Operand): SQL<boolean> {
-  return sql`exists (
-    select from shift_requests earlier
-    where earlier.shift_id = shifts.id and earlier.user_id = ${userId}
-      and (earlier.cause = 'released' or (earlier.status = 'declined' and earlier.cause = 'decision'))
-  )`;
+  return sql`exists (${turnedDown} and earlier.user_id = ${userId})`;
 }
 
 /** Needs `shifts`, `shift_lists` and the person's row of `invites`, which may be outer-joined. */

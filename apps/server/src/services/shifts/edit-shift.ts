@@ -14,6 +14,7 @@ import { settleIfFull } from "../requests/book";
 import { hospitalsNearby, refreshHospitals } from "../requests/nearby";
 import { isActive, wouldOverlap } from "../rules/booking";
 import { shiftReminderAt } from "../rules/reminder-times";
+import { advanceLists } from "../waves/advance";
 import { requireFutureStart } from "./add-shift";
 import { offerNewWork } from "./offer";
 import {
@@ -27,6 +28,7 @@ import {
 interface Requester {
   id: string;
   name: string;
+  confirmed: boolean;
   /** They are confirmed, and the new times would overlap another of their shifts. */
   clashes: boolean;
   nearby: string[];
@@ -41,6 +43,7 @@ function readRequesters({ tx }: Act, after: NamedShift): Promise<Requester[]> {
     .select({
       id: users.id,
       name: users.name,
+      confirmed: sql<boolean>`${confirmedOn(after)}`,
       clashes: sql<boolean>`${confirmedOn(after)} and ${wouldOverlap(after.starts_at, after.ends_at)}`,
       nearby: hospitalsNearby,
     })
@@ -144,7 +147,9 @@ export async function editShift(
 
   const changes = termChanges(before, shift, list.timezone);
   if (changes.length > 0) {
-    change.notices.push({ ...changed(listed, changes), userIds: requesters.map(({ id }) => id) });
+    // An edit that fills the shift declines the others, who then have nothing to acknowledge.
+    const staying = requesters.filter(({ confirmed }) => confirmed || shift.status === "open");
+    change.notices.push({ ...changed(listed, changes), userIds: staying.map(({ id }) => id) });
   }
   if (moved) await followMovedTimes(change, shift, requesters);
   await settleIfFull(change, listed);
@@ -152,4 +157,5 @@ export async function editShift(
   const wasOutOfReach = before.status === "filled" || before.starts_at <= change.now;
   const isOnOffer = shift.status === "open" && shift.starts_at > change.now;
   if (isOnOffer && (wasOutOfReach || edits.skill_id)) await offerNewWork(change, listed);
+  else if (before.status === "filled") await advanceLists(change, [list]);
 }

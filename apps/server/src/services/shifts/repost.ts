@@ -2,7 +2,7 @@
 
 import { randomUUID } from "node:crypto";
 import { restOfShift, WIDE_OUTLINE } from "@wardwave/core";
-import { preferredGroups, rowsOf, shifts } from "@wardwave/db";
+import { preferredGroups, shifts } from "@wardwave/db";
 import type { PlanOutline } from "@wardwave/schemas";
 import { desc, sql } from "drizzle-orm";
 import { Refusal } from "../../refusal";
@@ -12,7 +12,6 @@ import type { LockedList } from "../change/locks";
 import { postUrgentCover } from "../lists/urgent-cover";
 import { lastUrgentPlans } from "../lists/urgent-options";
 import { shiftName } from "../messages/shift-notices";
-import { wasTurnedDown } from "../rules/booking";
 import { type ListedShift, lockManagedShift } from "./stored-shift";
 
 /** The hospital's urgent plan, starting with at least everyone whom the first list had reached. */
@@ -66,7 +65,6 @@ export async function repostRest(
     plan: wide ? WIDE_OUTLINE : await repostPlan(change, list),
     shift: { id, ward, skill_id, rate_note, notes, slots, ...rest, rest_of_id: shift.id },
   });
-  await spareTheTurnedDown(change, shift.id);
   touchRequests(change, list.id);
   record(
     change,
@@ -75,20 +73,6 @@ export async function repostRest(
     `Reposted the rest of ${shiftName(shift, list.timezone)}`,
   );
   return { id, isNew: true };
-}
-
-/** Someone who has just gone home sick is not asked to cover the rest of their own shift. */
-async function spareTheTurnedDown(change: Act, shiftId: string): Promise<void> {
-  const spared = await rowsOf<{ user_id: string }>(
-    change.tx,
-    sql`update invites set passed_at = ${change.now} from shifts
-      where shifts.id = ${shiftId} and ${wasTurnedDown(sql`invites.user_id`)}
-        and invites.list_id in (select list_id from shifts rest where rest.rest_of_id = ${shiftId})
-      returning invites.user_id`,
-  );
-  for (const notice of change.notices.filter(({ topic }) => topic === "invite")) {
-    notice.userIds = notice.userIds.filter((id) => !spared.some((row) => row.user_id === id));
-  }
 }
 
 export async function repostShift(change: Act, shiftId: string, wide: boolean): Promise<Saved> {

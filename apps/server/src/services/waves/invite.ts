@@ -9,6 +9,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { type Change, onList, record, touchRequests } from "../change/change";
 import type { LockedList } from "../change/locks";
 import { invited } from "../messages/list-notices";
+import { turnedDown } from "../rules/booking";
 import { eligibility, isOpenAndAhead } from "../rules/eligibility";
 import { deadlineReminderAt } from "../rules/reminder-times";
 import { readShifts } from "../shifts/stored-shift";
@@ -26,6 +27,7 @@ function inviteStatement(now: string, lists: readonly LockedList[], only: string
   const chosen = only ? sql`user_id = ${only}` : sql`true`;
 
   // Shifts are summed up by skill first, so the work grows with people and not people times shifts.
+  // Someone who has just called in sick is not asked to cover their own shift: theirs starts passed.
   return sql`with work as (
       select list_id, hospital_id, skill_id, count(*)::int as shift_count,
         (array_agg(id order by starts_at, id))[1] as first_shift_id
@@ -36,26 +38,34 @@ function inviteStatement(now: string, lists: readonly LockedList[], only: string
       from wave_steps join group_members on group_id = any(group_ids)
       where list_id = any(${listIds}) and sent_at is not null and ${chosen}
       order by list_id, user_id, sent_at, due_at
+    ), spared as (
+      select first_shift_id, user_id
+      from work join shifts on shifts.id = first_shift_id, lateral (${turnedDown}) people
+      where shift_count = 1
     ), reached as (
-      select list_id, user_id, step_id, first_shift_id, shift_count
+      select list_id, user_id, step_id, first_shift_id, shift_count,
+        (first_shift_id, user_id) not in (select * from spared) as asked
       from work join ${eligibility} eligible using (hospital_id, skill_id)
       left join preferred using (list_id, user_id)
       where ${chosen} and (step_id is not null or list_id = any(${openedIds})) and not exists (
         select from invites where invites.list_id = work.list_id and invites.user_id = eligible.user_id
       )
     ), saved as (
-      insert into invites (list_id, user_id, step_id, wave, sent_at, remind_at)
+      insert into invites (list_id, user_id, step_id, wave, sent_at, remind_at, passed_at)
       select list_id, user_id, step_id,
         (case when step_id is null then 'wider' else 'preferred' end)::invite_wave,
-        ${now}, ${deadlineReminderAt(now, sql`shift_lists.deadline`)}
-      from (select distinct list_id, user_id, step_id from reached) people
+        ${now}, ${deadlineReminderAt(now, sql`shift_lists.deadline`)},
+        case when not asked then ${now}::timestamptz end
+      from (
+        select list_id, user_id, step_id, bool_or(asked) as asked from reached group by 1, 2, 3
+      ) people
       join shift_lists on shift_lists.id = list_id
     )
     select first_shift_id, shift_count, json_agg(user_id) as user_ids
-    from reached group by first_shift_id, shift_count`;
+    from reached where asked group by first_shift_id, shift_count`;
 }
 
-/** The lists must be live. Gives how many invites it made; `only` narrows it to one person. */
+/** The lists must be live. Gives how many people it asked; `only` narrows it to one person. */
 export async function inviteReached(
   change: Change,
   lists: readonly LockedList[],
