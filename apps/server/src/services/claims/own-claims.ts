@@ -1,6 +1,5 @@
 /** A professional adds, removes or resends claims, and those who can decide them are told. */
 
-import { listed } from "@wardwave/core";
 import {
   adminHospitals,
   admittingRights,
@@ -15,7 +14,7 @@ import { invalid } from "../../refusal";
 import type { Act } from "../change/change";
 import { requireSkills } from "../shifts/stored-shift";
 import { type CardsChanged, changeClaims } from "./change-claims";
-import { type Claims, readClaims } from "./stored-claims";
+import { type Claims, claimsLabel, readClaims } from "./stored-claims";
 
 type Selection = Required<ClaimSelection>;
 
@@ -33,9 +32,7 @@ function selectClaims(
 
 async function tellDeciders(change: Act, sent: Selection): Promise<void> {
   const { user, skills, rights } = await readClaims(change, change.actor.id);
-  const skillNames = skills
-    .filter((claim) => sent.skill_ids.includes(claim.skill_id))
-    .map(({ name }) => name);
+  const sentSkills = skills.filter((claim) => sent.skill_ids.includes(claim.skill_id));
   const links = await change.tx
     .select()
     .from(adminHospitals)
@@ -43,18 +40,15 @@ async function tellDeciders(change: Act, sent: Selection): Promise<void> {
   const who = user.name || user.email;
 
   for (const { hospital_id, name, status } of rights) {
-    const claims = [
-      ...(sent.hospital_ids.includes(hospital_id) ? ["admitting rights"] : []),
-      ...skillNames,
-    ];
-    if (status === "rejected" || claims.length === 0) continue;
+    const claims = claimsLabel(sent.hospital_ids.includes(hospital_id), sentSkills);
+    if (status === "rejected" || !claims) continue;
     change.notices.push({
       topic: "claims",
       userIds: links
         .filter((link) => link.hospital_id === hospital_id)
         .map((link) => link.admin_id),
       title: `${who} is waiting for verification`,
-      line: `${who} asks ${name} to verify ${listed(claims)}.`,
+      line: `${who} asks ${name} to verify their ${claims}.`,
     });
   }
 }

@@ -1,5 +1,6 @@
 /** Reads a person's claims, with the names that messages need. */
 
+import { listed } from "@wardwave/core";
 import { admittingRights, hospitals, skills, userSkills, users } from "@wardwave/db";
 import type { ClaimStatus } from "@wardwave/schemas";
 import { eq } from "drizzle-orm";
@@ -19,6 +20,15 @@ export interface Claims {
   user: typeof users.$inferSelect;
   skills: SkillClaim[];
   rights: RightClaim[];
+}
+
+/** "admitting rights and skills in Anaesthetics and Surgery" */
+export function claimsLabel(right: boolean, claimed: readonly Claim[]): string {
+  const noun = claimed.length === 1 ? "skill" : "skills";
+  return listed([
+    ...(right ? ["admitting rights"] : []),
+    ...(claimed.length > 0 ? [`${noun} in ${listed(claimed.map(({ name }) => name))}`] : []),
+  ]);
 }
 
 export async function readClaims({ tx }: Change, userId: string): Promise<Claims> {

@@ -1,6 +1,5 @@
 /** An administrator decides on a verification card: a right at their hospital, and skills. */
 
-import { listed } from "@wardwave/core";
 import { admittingRights, userSkills, uuids } from "@wardwave/db";
 import type { Approval, Rejection } from "@wardwave/schemas";
 import { eq, sql } from "drizzle-orm";
@@ -8,8 +7,9 @@ import { found, invalid, notAllowed, Refusal } from "../../refusal";
 import { requireHospital } from "../caller";
 import { type Act, record } from "../change/change";
 import { requireVersion } from "../change/edits";
+import { withReason } from "../requests/end-requests";
 import { changeClaims } from "./change-claims";
-import type { RightClaim, SkillClaim } from "./stored-claims";
+import { claimsLabel, type RightClaim, type SkillClaim } from "./stored-claims";
 
 interface Card {
   right: RightClaim;
@@ -88,19 +88,15 @@ async function decide(
         sql`user_id = ${user_id} and skill_id = any(${uuids(scope.skills.map((claim) => claim.skill_id))})`,
       );
 
-    const claims = listed([
-      ...(scope.right ? ["admitting rights"] : []),
-      ...scope.skills.map(({ name }) => name),
-    ]);
-    const heading = status === "verified" ? "Verified" : "Rejected";
-    const footer = reason ? `Reason: ${reason}` : undefined;
-    record(change, { hospital_id, user_id }, status, `${heading} ${claims} for ${user.name}`);
+    const claims = claimsLabel(scope.right, scope.skills);
+    const summary = `${status === "verified" ? "Verified" : "Rejected"} ${claims} for ${user.name}`;
+    record(change, { hospital_id, user_id }, status, withReason(summary, reason));
     change.notices.push({
       topic: "claims",
       userIds: [user_id],
-      title: `${heading} by ${card.right.name}`,
+      title: `Claim ${status} by ${card.right.name}`,
       line: `${card.right.name} has ${status} your claim to ${claims}.`,
-      footer,
+      footer: reason ? `Reason: ${reason}\nYou can send it again from your profile.` : undefined,
     });
     return scope.skills.length > 0 ? "all" : [hospital_id];
   });

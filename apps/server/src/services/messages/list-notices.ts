@@ -8,24 +8,30 @@ import { shiftSentence } from "./shift-notices";
 
 type Draft = Omit<Notice, "userIds">;
 
-function closing(list: LockedList): string {
-  return `Requests close ${momentLabel(list.deadline, list.timezone)}.`;
+function closing(list: LockedList, at: string = list.deadline): string {
+  return `Requests close ${momentLabel(at, list.timezone)}.`;
+}
+
+/** A title that has a colon of its own, as urgent cover's does, takes the heading after it. */
+function headed(heading: string, { title }: LockedList): string {
+  return title.includes(": ") ? `${title} (${heading.toLowerCase()})` : `${heading}: ${title}`;
 }
 
 /** For the shifts of one skill, of which `first` is the soonest. */
 export function invited(first: ListedShift, shiftCount: number): Draft {
   const { list, shift } = first;
   const from = dayLabel(shift.starts_at, list.timezone);
+  const endsSooner = shiftCount === 1 && shift.starts_at < list.deadline;
   return {
     topic: "invite",
     list,
     shiftCount,
-    title: list.urgent ? list.title : `Invitation: ${list.title}`,
+    title: list.urgent ? list.title : headed("Invitation", list),
     line:
       shiftCount === 1
         ? shiftSentence(first)
-        : `${shift.skill_name} at ${list.hospital_name}: ${counted(shiftCount, "shift")} from ${from}.`,
-    footer: closing(list),
+        : `${shift.skill_name} at ${list.hospital_name}: ${counted(shiftCount, "shift")}, the first on ${from}.`,
+    footer: closing(list, endsSooner ? shift.starts_at : list.deadline),
   };
 }
 
@@ -33,7 +39,7 @@ export function closingSoon(list: LockedList): Draft {
   return {
     topic: "reminder",
     list,
-    title: `Closing soon: ${list.title}`,
+    title: headed("Closing soon", list),
     line: `${list.hospital_name} still has shifts that you can request. ${closing(list)}`,
   };
 }
@@ -42,7 +48,7 @@ export function stillUnfilled(list: LockedList, slots: number): Draft {
   return {
     topic: "reminder",
     list,
-    title: `Still unfilled: ${list.title}`,
+    title: headed("Still unfilled", list),
     line: `${list.hospital_name} has ${counted(slots, "slot")} unfilled. ${closing(list)}`,
   };
 }
@@ -54,7 +60,7 @@ export function everyonePassed(list: LockedList): Draft {
   return {
     topic: "reminder",
     list,
-    title: `Everyone has passed: ${list.title}`,
+    title: headed("Everyone has passed", list),
     line: `Nobody invited at ${list.hospital_name} can do these shifts. ${next}`,
   };
 }

@@ -13,10 +13,18 @@ const shiftsThat =
   (count: number): string =>
     `${counted(count, "shift")} ${words}`;
 
-/** `together` titles a notification whose notices have different titles. */
+interface Topic {
+  kind: NotificationKind;
+  /** Titles a notification whose notices have different titles. */
+  together(count: number, from?: string): string;
+}
+
 const TOPICS = {
   invite: { kind: "invite", together: shiftsThat("that you can request") },
-  requested: { kind: "request_received", together: shiftsThat("requested") },
+  requested: {
+    kind: "request_received",
+    together: (count, from) => `${from} asked for ${counted(count, "shift")}`,
+  },
   confirmed: { kind: "confirmed", together: shiftsThat("confirmed") },
   declined: { kind: "declined", together: (count) => `${counted(count, "request")} declined` },
   cancelled: { kind: "cancelled", together: shiftsThat("cancelled") },
@@ -25,12 +33,12 @@ const TOPICS = {
   uncovered: { kind: "reminder", together: shiftsThat("started unfilled") },
   claims: { kind: "verification", together: () => "Claims to verify" },
   ineligible: { kind: "verification", together: shiftsThat("to check") },
-} as const satisfies Record<string, { kind: NotificationKind; together(count: number): string }>;
+} as const satisfies Record<string, Topic>;
 
 export interface Wording {
   title: string;
   line: string;
-  /** Follows the lines, once however many notices carry it. */
+  /** Follows the lines once when the notices agree on it, and otherwise follows its own line. */
   footer?: string;
 }
 
@@ -41,6 +49,8 @@ export interface Notice extends Wording {
   shiftId?: string;
   /** How many shifts its line stands for, when that is more than one. */
   shiftCount?: number;
+  /** The name of the person whose request it reports. */
+  from?: string;
 }
 
 /** One text, and everyone who gets exactly that text. */
@@ -64,23 +74,30 @@ function distinct(notices: Notice[], read: (notice: Notice) => string | undefine
   return [...new Set(notices.flatMap((notice) => read(notice) ?? []))];
 }
 
+function bodyOf(notices: Notice[]): string {
+  const footers = distinct(notices, (notice) => notice.footer);
+  const shown = notices.slice(0, LINES_SHOWN);
+  const more = notices.length > shown.length ? [`And ${notices.length - shown.length} more.`] : [];
+  const lines =
+    footers.length > 1
+      ? [...shown.map(({ line, footer }) => (footer ? `${line} ${footer}` : line)), ...more]
+      : [...shown.map(({ line }) => line), ...more, ...footers];
+  return lines.join("\n");
+}
+
 function messageFor({ notices, userIds }: Bundle): Message {
   const [first] = notices;
-  const { kind, together } = TOPICS[first.topic];
-  const lines = notices.map((notice) => notice.line);
-  const more = lines.length > LINES_SHOWN ? [`And ${lines.length - LINES_SHOWN} more.`] : [];
-  const footers = distinct(notices, (notice) => notice.footer);
+  const { kind, together }: Topic = TOPICS[first.topic];
   const shiftIds = distinct(notices, (notice) => notice.shiftId);
   const shiftCount = notices.reduce((sum, notice) => sum + (notice.shiftCount ?? 1), 0);
+  const sameTitle = notices.every(({ title }) => title === first.title);
   // A professional's own shifts are not in the list's feed, so news of them opens the first one.
   const opensShift = notices.length === 1 || ["confirmed", "declined", "cancelled"].includes(kind);
   return {
     user_ids: userIds,
     kind,
-    title: notices.every(({ title }) => title === first.title) ? first.title : together(shiftCount),
-    body: [...lines.slice(0, LINES_SHOWN), ...more, ...(footers.length === 1 ? footers : [])].join(
-      "\n",
-    ),
+    title: sameTitle ? first.title : together(shiftCount, first.from),
+    body: bodyOf(notices),
     shift_id: opensShift ? (first.shiftId ?? null) : null,
     list_id: first.list?.id ?? null,
     posting_id: first.list?.posting_id ?? null,

@@ -38,7 +38,7 @@ function about(
 }
 
 export function offered(listed: ListedShift): Draft {
-  return about("invite", listed, "Cover needed");
+  return { ...about("invite", listed, "Cover needed"), footer: "Open the shift to request it." };
 }
 
 export function requested(
@@ -53,18 +53,27 @@ export function requested(
     booked ? `${name} booked` : `Request from ${name}`,
     note && `Note: ${note}`,
   );
-  return { ...notice, line: `${name} ${booked ? "booked" : "requested"} ${notice.line}` };
+  return {
+    ...notice,
+    from: name,
+    line: `${name} ${booked ? "booked" : "requested"} ${notice.line}`,
+  };
 }
 
-export function confirmed(listed: ListedShift): Draft {
-  return about("confirmed", listed, "Confirmed");
+export function confirmed(listed: ListedShift, assigned: boolean): Draft {
+  return {
+    ...about("confirmed", listed, "Confirmed"),
+    footer: assigned
+      ? "The hospital has booked you. Contact them if you did not agree to this."
+      : "You are booked. Contact the hospital if you can no longer work.",
+  };
 }
 
 export type EndingCause = Exclude<RequestCause, "assigned" | "instant">;
 
 export const ENDINGS = {
   decision: { status: "declined", why: "The hospital declined your request." },
-  filled: { status: "declined", why: "The shift has been filled." },
+  filled: { status: "declined", why: "Your request was declined because the shift is now full." },
   started: { status: "declined", why: "The shift started before your request was decided." },
   not_eligible: { status: "declined", why: "You are no longer verified for this shift." },
   released: { status: "cancelled", why: "The hospital has released you from this shift." },
@@ -104,13 +113,17 @@ export function startingSoon(listed: ListedShift): Draft {
 
 export function startedUnfilled(listed: ListedShift): Draft {
   const gap = counted(listed.shift.slots - listed.shift.filled, "slot");
-  return about("uncovered", listed, "Started unfilled", `It started with ${gap} unfilled.`);
+  return {
+    ...about("uncovered", listed, "Started unfilled", `It started with ${gap} unfilled.`),
+    footer: "You can still repost the remaining hours, or assign someone.",
+  };
 }
 
 export function noLongerEligible(listed: ListedShift, name: string): Draft {
   return {
     ...about("ineligible", listed, "Check cover"),
-    title: `${name} is no longer eligible`,
-    footer: "They are still confirmed. Verify them again, or release them.",
+    title: `${name} is booked but no longer verified`,
+    footer:
+      "They no longer have both the skill and admitting rights verified. Verify them again, or release them.",
   };
 }

@@ -60,7 +60,7 @@ export async function book(
   await updateShift(change, shift, { filled: shift.filled + 1 });
 
   refreshHospitals(change, booked);
-  change.notices.push({ ...confirmed(listed), userIds: [request.user_id] });
+  change.notices.push({ ...confirmed(listed, way === "assigned"), userIds: [request.user_id] });
   noteRequest(change, listed, request.user_id, {
     action: "confirmed",
     what: what(request.user_name),
