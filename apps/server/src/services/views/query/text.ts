@@ -3,10 +3,13 @@
 import { type SQL, sql } from "drizzle-orm";
 import type { Order } from "./paging";
 
-/** `folded` has been through `fold_text`. Wildcards are escaped last, as folding can make them. */
+/** `folded` has been through `fold_text`, and holds every word of the search, in any order. */
 export function contains(folded: SQL, search: SQL): SQL<boolean> {
-  return sql`${folded} like
-    (select '%' || regexp_replace(fold_text(${search}), '[%_\\\\]', '\\\\\\&', 'g') || '%')`;
+  // Wildcards are escaped last, as folding can make them.
+  const patterns = sql`select '%' || regexp_replace(word, '[%_\\\\]', '\\\\\\&', 'g') || '%'
+    from regexp_split_to_table(fold_text(${search}), '[ ,]+') word order by length(word) desc`;
+  // The trigram index cannot answer `like all`, so the longest word goes to it alone.
+  return sql`(${folded} like (${patterns} limit 1) and ${folded} like all (array(${patterns})))`;
 }
 
 export function byName(table: "hospitals" | "skills" | "users" | "preferred_groups"): Order {
