@@ -1,0 +1,63 @@
+/** Keeps one account's cache on the device, so that screens open at once and work offline. */
+
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import {
+  type PersistedClient,
+  PersistQueryClientProvider,
+  type PersistQueryClientProviderProps,
+} from "@tanstack/react-query-persist-client";
+import { type ReactNode, useMemo } from "react";
+import { expo } from "../../app.json";
+import { accountStorage } from "./account-storage";
+import { KEPT_FOR, queryClient } from "./cache";
+import { useSession } from "./session";
+
+/** Android cannot read back a value of over 2 MB, and drafts share a browser's 5 MB. */
+const MOST_CHARACTERS = 1_500_000;
+
+function newestThatFit(client: PersistedClient): string {
+  let room = MOST_CHARACTERS;
+  const queries = [...client.clientState.queries]
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room && query.queryKey[0] !== "getMe") return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+function optionsFor(userId: string): PersistQueryClientProviderProps["persistOptions"] {
+  async function setItem(key: string, value: string): Promise<void> {
+    // Saves are throttled, so one can fall due after someone else has signed in.
+    if (useSession.getState().userId === userId) await accountStorage.setItem(key, value);
+  }
+
+  return {
+    persister: createAsyncStoragePersister({
+      key: "cache",
+      storage: { ...accountStorage, setItem },
+      serialize: newestThatFit,
+    }),
+    maxAge: KEPT_FOR,
+    buster: expo.version,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.stored !== false,
+    },
+  };
+}
+
+export interface StoredCacheProps {
+  userId: string;
+  children: ReactNode;
+}
+
+export function StoredCache({ userId, children }: StoredCacheProps): ReactNode {
+  const options = useMemo(() => optionsFor(userId), [userId]);
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={options}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}
