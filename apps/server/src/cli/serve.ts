@@ -9,6 +9,7 @@ import { reachDatabase } from "./reach-database";
 
 /** Where the build puts the web app, beside the program's own folder. */
 const WEB_ROOT = fileURLToPath(new URL("../web", import.meta.url));
+const EVERY_ADDRESS = ["0.0.0.0", "::"];
 
 function stopSignal(): Promise<NodeJS.Signals> {
   return new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
@@ -32,6 +33,9 @@ export async function serve(settings: Settings): Promise<never> {
       { database: folder ? "embedded" : "postgres", channels },
       `listening on ${server.url}`,
     );
+    if (!settings.PUBLIC_URL && EVERY_ADDRESS.includes(settings.HOST)) {
+      log.warn("links in messages will not open until PUBLIC_URL is set");
+    }
 
     log.info({ signal: await stopping }, "stopping");
     folder?.receive((visitor) => visitor.destroy());

@@ -4,8 +4,7 @@ import type { Server as HttpServer } from "node:http";
 import type { LiveEvents } from "@wardwave/schemas";
 import { Server } from "socket.io";
 import type { Metrics } from "../metrics";
-import { Refusal } from "../refusal";
-import type { Authenticate } from "../services/accounts/sessions";
+import { type Authenticate, isUnauthenticated } from "../services/accounts/sessions";
 
 type NoEvents = Record<string, never>;
 
@@ -39,8 +38,7 @@ export function acceptSockets(
       next();
     } catch (error) {
       // A client gives up once it is refused, but tries again if the connection only drops.
-      const final = error instanceof Refusal && error.reply.code === "unauthenticated";
-      if (final) next(new Error(error.reply.code));
+      if (isUnauthenticated(error)) next(new Error("unauthenticated"));
       else socket.conn.close();
     }
   });

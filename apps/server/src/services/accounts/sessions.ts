@@ -19,6 +19,10 @@ export interface SignedIn extends Caller {
 /** Finds who holds a token and counts the call against them, or refuses it. */
 export type Authenticate = (token: unknown) => Promise<SignedIn>;
 
+export function isUnauthenticated(error: unknown): boolean {
+  return error instanceof Refusal && error.reply.code === "unauthenticated";
+}
+
 /** Reads the row of `sessions` in the statement around it. */
 export function isLiveSession(now: Operand): SQL<boolean> {
   return sql`(sessions.last_used_at > ${now}::timestamptz - interval '30 days')`;
