@@ -34,12 +34,12 @@ export async function startStandIn(options: StandInOptions = {}) {
     ...readSettings({ PORT: "0", RATE_LIMIT_PER_MINUTE: "1000000", CORS_ORIGINS: "*" }),
     ...options.settings,
   };
-  const start = (PORT: number) =>
+  const start = (PORT: number, own?: Partial<Settings>) =>
     startServer({
       database,
       clock,
       senders: { ...senders, ...options.senders },
-      settings: { ...settings, PORT },
+      settings: { ...settings, ...own, PORT },
       log: options.log ?? createLog("error"),
       webRoot: options.webRoot,
     });
@@ -82,9 +82,9 @@ export async function startStandIn(options: StandInOptions = {}) {
       server = await start(Number(new URL(url).port));
       await settle();
     },
-    /** Another server on the same PostgreSQL, clock and senders. */
-    async addServer() {
-      const sibling = await start(0);
+    /** Another server with the same database, clock and senders. Only PostgreSQL shares its events. */
+    async addServer(own?: Partial<Settings>) {
+      const sibling = await start(0, own);
       siblings.push(sibling);
       return sibling;
     },
