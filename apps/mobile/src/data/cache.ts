@@ -45,7 +45,8 @@ export function readKey<Name extends EndpointName>(
   return [name, call] as QueryKey as DataTag<QueryKey, ReplyOf<Name>, Error>;
 }
 
-async function renew(filters: QueryFilters): Promise<void> {
+/** As `refresh`, for any choice of reads. */
+export async function renew(filters: QueryFilters): Promise<void> {
   // A read that is on its way may be older than the change. A burst of changes shares the next one.
   const joining = { cancelRefetch: false };
   await queryClient.refetchQueries({ ...filters, fetchStatus: "fetching" }, joining);

@@ -65,7 +65,6 @@ export function BottomBar(props: TabBarProps): ReactNode {
         <Touchable key={name} {...control} style={styles.barItem}>
           <View style={[styles.pill, selected && { backgroundColor: tones.good.fill }]}>
             <Icon name={icon} size={22} color={selected ? "good" : "muted"} />
-            <View style={styles.corner}>{badge}</View>
           </View>
           <Text
             variant={selected ? "smallStrong" : "small"}
@@ -76,6 +75,7 @@ export function BottomBar(props: TabBarProps): ReactNode {
           >
             {label}
           </Text>
+          <View style={styles.corner}>{badge}</View>
         </Touchable>
       ))}
     </View>
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   barItem: { flexGrow: 1, alignItems: "center", gap: 2, paddingVertical: SPACE.sm },
   barLabel: { fontSize: 11, lineHeight: 15 },
   pill: { width: 54, height: 28, borderRadius: 14, alignItems: "center", justifyContent: "center" },
-  corner: { position: "absolute", top: -3, left: 31, width: 36, flexDirection: "row" },
+  corner: { position: "absolute", top: 5, left: "50%", marginLeft: SPACE.xs },
   count: { fontFamily: FONT.textStrong, fontSize: 11 },
   rail: { width: 220, paddingHorizontal: 12 },
   wordmark: { paddingLeft: SPACE.sm, paddingVertical: SPACE.lg },

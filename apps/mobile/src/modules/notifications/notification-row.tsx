@@ -40,11 +40,7 @@ export const NotificationRow = memo(function NotificationRow({
   }
 
   return (
-    <Card
-      raised={!read}
-      onPress={open}
-      label={`${read ? "" : "Unread: "}${title}. ${body} Sent ${when}`}
-    >
+    <Card raised={!read} onPress={open}>
       <Row align="flex-start" style={styles.row}>
         <View style={[styles.disc, { backgroundColor: tones[tone].fill }]}>
           <Icon name={icon} size={18} color={tone} />
@@ -56,7 +52,9 @@ export const NotificationRow = memo(function NotificationRow({
           </Text>
           <Text variant="overline">{when}</Text>
         </Column>
-        {!read && <View style={[styles.dot, { backgroundColor: accent }]} />}
+        {!read && (
+          <View role="img" aria-label="Unread" style={[styles.dot, { backgroundColor: accent }]} />
+        )}
       </Row>
     </Card>
   );
