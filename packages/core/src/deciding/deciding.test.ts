@@ -46,7 +46,7 @@ describe("requesters", () => {
   });
 
   it("puts nobody with a warning first in line", () => {
-    expect(names(firstInLine(shift))).toEqual(["cho", "dev"]);
+    expect(names(firstInLine([shift]))).toEqual(["cho", "dev"]);
   });
 
   it("gives the gravest warning first, and none once a request has ended", () => {

@@ -5,4 +5,5 @@ export * from "./cover-board";
 export * from "./progress";
 export * from "./requesters";
 export * from "./rival-edits";
+export * from "./roster";
 export * from "./steady-layout";

@@ -26,6 +26,12 @@ export function stageOf(shift: ManagedShift, now: Moment): ShiftStage {
   return millis(shift.starts_at) <= millis(now) ? "started" : "ahead";
 }
 
+/** It has neither ended nor been cancelled. */
+export function isCoverable(shift: ManagedShift, now: Moment): boolean {
+  const stage = stageOf(shift, now);
+  return stage === "ahead" || stage === "started";
+}
+
 /** Slots that nobody fills and that have not been posted again. */
 export function gapOf({ slots, filled, reposted }: ManagedShift): number {
   return Math.max(0, slots - filled - reposted);

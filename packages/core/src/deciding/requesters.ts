@@ -1,10 +1,11 @@
 /** What an administrator is told about a requester, and what confirming them would do to others. */
 
 import type { Channel, ManagedShift, RequestCause, ReviewedRequest } from "@wardwave/schemas";
-import { MINUTE } from "../durations";
+import { iso, MINUTE, millis, type Span } from "../durations";
 import { REQUEST_STATUS_LABEL } from "../request-progress";
 import { counted, listed } from "../sentences";
-import { restLabel } from "../surroundings";
+import { overlaps, restLabel } from "../surroundings";
+import { MINIMUM_REST } from "../urgency";
 
 export interface RequestWarning {
   text: string;
@@ -71,9 +72,46 @@ export function declinedByFilling(
   return confirmed.length < free ? [] : waiting.filter((request) => !confirmed.includes(request));
 }
 
-/** The earliest requests with nothing to warn of, as many as there are free slots. */
-export function firstInLine(shift: ManagedShift): ReviewedRequest[] {
-  return shift.requests
-    .filter((request) => canConfirm(request) && warningsOf(request).length === 0)
-    .slice(0, shift.slots - shift.filled);
+/**
+ * The earliest requests with nothing to warn of, as many as each shift has free slots. Nobody is
+ * picked for two shifts that would overlap or leave them short of rest.
+ */
+export function firstInLine(shifts: readonly ManagedShift[]): ReviewedRequest[] {
+  const pickedFor = new Map<string, Span[]>();
+  return shifts.flatMap((shift) => {
+    const withRest = {
+      starts_at: iso(millis(shift.starts_at) - MINIMUM_REST),
+      ends_at: iso(millis(shift.ends_at) + MINIMUM_REST),
+    };
+    const picks = shift.requests
+      .filter((request) => canConfirm(request) && warningsOf(request).length === 0)
+      .filter(({ user_id }) => !pickedFor.get(user_id)?.some((span) => overlaps(span, withRest)))
+      .slice(0, shift.slots - shift.filled);
+    for (const { user_id } of picks)
+      pickedFor.set(user_id, [...(pickedFor.get(user_id) ?? []), shift]);
+    return picks;
+  });
+}
+
+/** Adds a request to a selection. Where its shift has no room left, the earliest choice gives way. */
+export function withChoice(
+  chosenIds: readonly string[],
+  shift: ManagedShift,
+  id: string,
+): string[] {
+  const rivals = chosenIds.filter((chosen) =>
+    shift.requests.some((request) => request.id === chosen),
+  );
+  const displaced = rivals.length >= shift.slots - shift.filled ? rivals[0] : null;
+  return [...chosenIds.filter((chosen) => chosen !== displaced), id];
+}
+
+/** What confirming one request does to the rest of its shift. */
+export function confirmEffect(shift: ManagedShift, requestId: string): string {
+  const left = shift.slots - shift.filled - 1;
+  if (left > 0) return `Confirming leaves ${counted(left, "slot")} open.`;
+  const declined = declinedByFilling(shift, [requestId]).length;
+  return declined > 0
+    ? `Last slot: confirming declines ${counted(declined, "other")}.`
+    : "Confirming fills the shift.";
 }
