@@ -21,6 +21,11 @@ function readIds(request: Request): Record<string, string> {
   );
 }
 
+/** A blank filter, as a form sends for an empty field, is no filter. */
+function readQuery(request: Request): Request["query"] {
+  return Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ""));
+}
+
 function reply(response: Response, endpoint: Endpoint, result: unknown): void {
   const { body, options } = result instanceof Answer ? result : new Answer(result, {});
   response.status(options.status ?? endpoint.status ?? 200).set("Cache-Control", "no-store");
@@ -39,7 +44,7 @@ export function apiRouter(context: ServiceContext, admit: Gate): Router {
       const caller = await admit(request, endpoint.access);
       response.locals.userId = caller?.id;
       const params = readIds(request);
-      const query = endpoint.query && parseInput(endpoint.query, request.query);
+      const query = endpoint.query && parseInput(endpoint.query, readQuery(request));
       const sent = await readBody(request, response, endpoint);
       const body = endpoint.body ? parseInput(endpoint.body, sent) : sent;
       reply(response, endpoint, await handle({ context, caller, params, query, body }));
