@@ -48,7 +48,7 @@ export async function moveDeadline(
   alongside: PgUpdateSetSource<typeof shiftLists> = {},
 ): Promise<void> {
   const remind_at = list.published_at && deadlineReminderAt(list.published_at, deadline);
-  await reviseList(change, list, { ...alongside, deadline, remind_at });
+  await reviseList(change, list, { remind_at, ...alongside, deadline });
   await change.tx
     .update(invites)
     .set({ remind_at: deadlineReminderAt(sql`sent_at`, deadline) })

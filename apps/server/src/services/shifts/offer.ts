@@ -70,7 +70,9 @@ export async function extendDeadlineTo(
   { list, shift }: ListedShift,
 ): Promise<void> {
   if (list.deadline >= shift.starts_at || shift.starts_at <= change.now) return;
-  await moveDeadline(change, list, shift.starts_at);
+  // Counted from now, or the administrators would be reminded of a gap as they report it.
+  const remind_at = deadlineReminderAt(change.now, shift.starts_at);
+  await moveDeadline(change, list, shift.starts_at, { remind_at });
   change.movedDeadline = shift.starts_at;
   record(
     change,
