@@ -8,7 +8,7 @@ import { notFound, Refusal } from "../../refusal";
 import type { Act } from "../change/change";
 import { requireNotCancelled } from "../change/edits";
 import { type LockedList, listsOf, lockLists, lockPeople } from "../change/locks";
-import { lockManagedShift } from "../shifts/stored-shift";
+import { lockWithReposts, withdrawRepostedSlot } from "../shifts/repost";
 import { eachInTurn, type Outcome } from "./batch";
 import { book } from "./book";
 import { endRequests } from "./end-requests";
@@ -72,7 +72,7 @@ export async function assignShift(
   shiftId: string,
   wanted: { id?: string; user_id: string },
 ): Promise<string> {
-  const { list, shift } = await lockManagedShift(change, shiftId);
+  const { list, shift } = await lockWithReposts(change, shiftId);
   const { user_id } = wanted;
   await lockPeople(change, uuids([user_id]));
   const earlier = await earlierRequest(change, shiftId, user_id, wanted.id);
@@ -86,6 +86,8 @@ export async function assignShift(
 
   const id = earlier?.id ?? wanted.id ?? randomUUID();
   if (!earlier) await insertRequest(change, shift, { id, user_id, note: null });
-  await book(change, await readRequest(change, [list], id, "ends_at"), "assigned");
+  const listed = await readRequest(change, [list], id, "ends_at");
+  await book(change, listed, "assigned");
+  await withdrawRepostedSlot(change, listed.shift);
   return id;
 }

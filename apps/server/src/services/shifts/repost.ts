@@ -12,7 +12,9 @@ import type { LockedList } from "../change/locks";
 import { postUrgentCover } from "../lists/urgent-cover";
 import { lastUrgentPlans } from "../lists/urgent-options";
 import { shiftName } from "../messages/shift-notices";
-import { type ListedShift, lockManagedShift } from "./stored-shift";
+import { cancelShift } from "./cancel-shifts";
+import { editShift } from "./edit-shift";
+import { type ListedShift, lockManagedShift, type ShiftRow } from "./stored-shift";
 
 /** The hospital's urgent plan, starting with at least everyone whom the first list had reached. */
 async function repostPlan({ tx }: Act, list: LockedList): Promise<PlanOutline> {
@@ -34,18 +36,48 @@ async function repostPlan({ tx }: Act, list: LockedList): Promise<PlanOutline> {
   return { later: [], wider: null, ...usual, groups };
 }
 
+/** A shift's reposts, newest first, and how many of its open slots they leave over. */
+async function readReposts(
+  { tx }: Act,
+  shift: ShiftRow,
+): Promise<{ earlier: ShiftRow[]; slots: number }> {
+  const earlier = await tx
+    .select()
+    .from(shifts)
+    .where(sql`rest_of_id = ${shift.id} and status <> 'cancelled'`)
+    .orderBy(desc(shifts.created_at));
+  const slots = earlier.reduce((gap, repost) => gap - repost.slots, shift.slots - shift.filled);
+  return { earlier, slots };
+}
+
+/** Locks the lists of a shift's reposts together with its own, to keep the order of locks. */
+export function lockWithReposts(change: Act, shiftId: string): Promise<ListedShift> {
+  return lockManagedShift(
+    change,
+    shiftId,
+    sql`shift_lists.id = any(array(
+      select list_id from shifts kin where kin.id = ${shiftId} or kin.rest_of_id = ${shiftId}
+    ))`,
+  );
+}
+
+/** Once a reposted slot is filled on the first shift after all, nobody else is sought for it. */
+export async function withdrawRepostedSlot(change: Act, shift: ShiftRow): Promise<void> {
+  const { earlier, slots } = await readReposts(change, shift);
+  const spare = earlier.find(({ status }) => status === "open");
+  if (slots >= 0 || !spare) return;
+  await (spare.slots > 1
+    ? editShift(change, spare.id, { slots: spare.slots - 1 })
+    : cancelShift(change, spare.id, "Cover has been found"));
+}
+
 /** Gives the new shift. Slots that were reposted before are not posted twice. */
 export async function repostRest(
   change: Act,
   { list, shift }: ListedShift,
   wide: boolean,
 ): Promise<Saved> {
-  const earlier = await change.tx
-    .select({ id: shifts.id, slots: shifts.slots })
-    .from(shifts)
-    .where(sql`rest_of_id = ${shift.id} and status <> 'cancelled'`)
-    .orderBy(desc(shifts.created_at));
-  const slots = earlier.reduce((gap, repost) => gap - repost.slots, shift.slots - shift.filled);
+  const { earlier, slots } = await readReposts(change, shift);
   if (slots <= 0 && earlier[0]) return { id: earlier[0].id, isNew: false };
 
   requireNotCancelled(shift, "shift");

@@ -8,7 +8,7 @@ import { requireHospital } from "../caller";
 import { type Act, type Change, touchShift } from "../change/change";
 import { type LockedList, listsOf, lockedList, lockLists } from "../change/locks";
 
-type ShiftRow = typeof shifts.$inferSelect;
+export type ShiftRow = typeof shifts.$inferSelect;
 export type NamedShift = ShiftRow & { skill_name: string };
 
 export interface ListedShift {
@@ -38,8 +38,12 @@ export async function readShifts(
   return rows.map((shift) => ({ shift, list: lockedList(lists, shift.list_id) }));
 }
 
-export async function lockManagedShift(change: Act, shiftId: string): Promise<ListedShift> {
-  const lists = await lockLists(change, listsOf("shifts", [shiftId]));
+export async function lockManagedShift(
+  change: Act,
+  shiftId: string,
+  which: SQL = listsOf("shifts", [shiftId]),
+): Promise<ListedShift> {
+  const lists = await lockLists(change, which);
   const listed = found((await readShifts(change, lists, eq(shifts.id, shiftId)))[0], "shift");
   requireHospital(change.actor, listed.list.hospital_id);
   return listed;
