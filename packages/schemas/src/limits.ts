@@ -8,6 +8,7 @@ export const LIMITS = {
   shiftHours: 72,
   slots: 20,
   jsonBytes: 2 * MEGABYTE,
+  itemsPerCall: 10_000,
   importBytes: 5 * MEGABYTE,
   unpackedImportBytes: 50 * MEGABYTE,
   pageSize: 200,
