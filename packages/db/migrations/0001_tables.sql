@@ -43,7 +43,8 @@ CREATE TABLE "deliveries" (
 --> statement-breakpoint
 CREATE TABLE "postings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"created_by" uuid NOT NULL
+	"created_by" uuid NOT NULL,
+	"deleted_by" uuid[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "shift_lists" (

@@ -30,7 +30,12 @@ export const shiftStatus = pgEnum("shift_status", SHIFT_STATUSES);
 export const instantBooking = pgEnum("instant_booking", INSTANT_BOOKING);
 
 /** Ties together the lists, one for each hospital, that were written as one. */
-export const postings = pgTable("postings", { id: primaryId(), created_by: userId() });
+export const postings = pgTable("postings", {
+  id: primaryId(),
+  created_by: userId(),
+  /** The administrators who deleted their hospitals' part of it while it was a draft. */
+  deleted_by: uuid().array().notNull().default([]),
+});
 
 export const shiftLists = pgTable(
   "shift_lists",

@@ -5,8 +5,8 @@ import { isDeepStrictEqual } from "node:util";
 import { history, postings, shiftLists, shifts, uuids } from "@wardwave/db";
 import type { DraftPosting, NewList, NewPosting, NewShift } from "@wardwave/schemas";
 import { eq, sql } from "drizzle-orm";
-import { Refusal } from "../../refusal";
-import { requireHospital } from "../caller";
+import { found, Refusal } from "../../refusal";
+import { manages, requireHospital } from "../caller";
 import { type Act, onList, record, touchList } from "../change/change";
 import { differences, type Saved, stale } from "../change/edits";
 import { type LockedList, lockedList, lockLists, lockManagedPosting } from "../change/locks";
@@ -193,13 +193,18 @@ export async function saveDraft(
 }
 
 export async function deleteDraft(change: Act, postingId: string): Promise<void> {
-  const { tx } = change;
-  // The emptied posting stays, so that a repeated delete, or a late create, changes nothing.
-  const [posting] = await tx
-    .select()
-    .from(postings)
-    .where(eq(postings.id, postingId))
-    .for("no key update");
-  if (posting && (await tx.$count(shiftLists, eq(shiftLists.posting_id, postingId))) === 0) return;
+  const { tx, actor } = change;
+  const thisPosting = eq(postings.id, postingId);
+  // The posting itself stays, so that a repeated delete, or a late create, changes nothing.
+  const [posting] = await tx.select().from(postings).where(thisPosting).for("no key update");
+  const { deleted_by } = found(posting, "list");
+  const left = await tx.select().from(shiftLists).where(eq(shiftLists.posting_id, postingId));
+  const isRepeat =
+    deleted_by.includes(actor.id) && !left.some((list) => manages(actor, list.hospital_id));
+  if (left.length === 0 || isRepeat) return;
   await deleteLists(change, await lockDraft(change, postingId));
+  await tx
+    .update(postings)
+    .set({ deleted_by: [...deleted_by, actor.id] })
+    .where(thisPosting);
 }
