@@ -15,6 +15,7 @@ import { useSession } from "./data/session";
 import { FONT_FILES } from "./lib/fonts";
 import { runClock } from "./lib/use-now";
 import { Entrance } from "./navigation/entrance";
+import { push } from "./platform/push";
 
 void preventAutoHideAsync();
 // In a browser this takes the tabs that are out of view out of the keyboard's reach.
@@ -27,6 +28,7 @@ export function App(): ReactNode {
   const [ready, setReady] = useState(false);
 
   useEffect(runClock, []);
+  useEffect(push.followTaps, []);
   useEffect(() => {
     // Without a font or a readable keychain, the app can still be used.
     void Promise.allSettled([loadAsync(FONT_FILES), useSession.persist.rehydrate()]).then(() => {

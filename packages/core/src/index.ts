@@ -7,6 +7,7 @@ export * from "./durations";
 export * from "./feed";
 export * from "./hospital-time";
 export * from "./links";
+export * from "./own-claims";
 export * from "./plan-steps";
 export * from "./plans";
 export * from "./request-progress";

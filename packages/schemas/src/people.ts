@@ -86,6 +86,21 @@ export const profileChanges = z
   .partial();
 export type ProfileChanges = z.output<typeof profileChanges>;
 
+/** What the app asks of an administrator. */
+export const contactDetails = profileChanges.pick({ name: true, mobile: true }).required();
+
+/** What the app asks of a professional. */
+export const professionalDetails = contactDetails.extend({
+  reg_number: line(LIMITS.regNumber).min(1, "Enter your registration number"),
+  skill_ids: ids(LIMITS.claims),
+  hospital_ids: ids(LIMITS.claims),
+});
+
+export const firstProfessionalDetails = professionalDetails.extend({
+  skill_ids: ids(LIMITS.claims).min(1, "Choose at least one skill"),
+  hospital_ids: ids(LIMITS.claims).min(1, "Choose at least one hospital"),
+});
+
 export const claimSelection = profileChanges.pick({ skill_ids: true, hospital_ids: true });
 export type ClaimSelection = z.output<typeof claimSelection>;
 

@@ -33,6 +33,7 @@ export function useWrite<Name extends EndpointName>(
   const stillHere = (): boolean => useSession.getState().token === token;
 
   const mutation = useMutation({
+    mutationKey: [name],
     mutationFn: (call: CallOf<Name>) => send(name, call),
     async onSuccess(reply, call) {
       if (!stillHere()) return;

@@ -11,6 +11,8 @@ import { MeContext } from "../data/me";
 import { useSession } from "../data/session";
 import { StoredCache } from "../data/stored-cache";
 import { useRead } from "../data/use-read";
+import { usePushRegistration } from "../modules/notifications/push-registration";
+import { ProfileSetupScreen } from "../modules/profile/profile-setup-screen";
 import { SignInScreen } from "../modules/sign-in/sign-in-screen";
 import { adminScreens } from "./admin-screens";
 import { NavigationRoot } from "./navigation-root";
@@ -34,6 +36,7 @@ function OnlyScreen({ title, screen }: { title: string; screen: ComponentType })
 function SignedIn({ token }: { token: string }): ReactNode {
   const query = useRead("getMe", {});
   useEffect(() => stayLive(token), [token]);
+  usePushRegistration();
 
   const me = query.data;
   if (!me) {
@@ -45,7 +48,11 @@ function SignedIn({ token }: { token: string }): ReactNode {
   }
   return (
     <MeContext value={me}>
-      <RoleNavigator key={me.role} screens={SCREENS_OF[me.role]} />
+      {me.name && me.mobile ? (
+        <RoleNavigator key={me.role} screens={SCREENS_OF[me.role]} />
+      ) : (
+        <OnlyScreen title="Profile setup" screen={ProfileSetupScreen} />
+      )}
     </MeContext>
   );
 }

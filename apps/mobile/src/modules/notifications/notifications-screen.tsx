@@ -7,11 +7,14 @@ import { PageList } from "../../components/page-list";
 import { usePages } from "../../data/use-read";
 import { useWrite } from "../../data/use-write";
 import { NotificationRow } from "./notification-row";
+import { PushHint } from "./push-hint";
+import { usePushState } from "./push-registration";
 
 export function NotificationsScreen(): ReactNode {
   const inbox = usePages("listNotifications", {});
   const readAll = useWrite("readAllNotifications", { refreshes: ["listNotifications"] });
   const unread = inbox.data?.pages[0]?.unread ?? 0;
+  const unasked = usePushState(({ permission }) => permission === "undetermined");
 
   return (
     <Page
@@ -20,6 +23,7 @@ export function NotificationsScreen(): ReactNode {
       overline={unread > 0 ? `${unread} unread` : undefined}
       query={inbox}
       scroll={false}
+      header={unasked && <PushHint />}
       actions={
         unread > 0 && (
           <IconButton
