@@ -28,7 +28,8 @@ export function verificationLoss(
   const removed = verified.filter(({ field, id }) => changes[field]?.includes(id) === false);
   const renumbered = changes.reg_number !== undefined && changes.reg_number !== me.reg_number;
   const losses = [
-    removed.length > 0 && `You will no longer be verified for ${listed(removed.map(({ name }) => name))}.`,
+    removed.length > 0 &&
+      `You will no longer be verified for ${listed(removed.map(({ name }) => name))}.`,
     renumbered &&
       verified.length > removed.length &&
       "A new registration number sends your verified skills and admitting rights back for verification.",

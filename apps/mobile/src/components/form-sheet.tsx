@@ -13,5 +13,11 @@ export interface FormSheetProps extends Omit<SheetProps, "open" | "footer"> {
 }
 
 export function FormSheet({ submit, submitLabel, danger, ...sheet }: FormSheetProps): ReactNode {
-  return <Sheet open {...sheet} footer={<SubmitButton label={submitLabel} danger={danger} {...submit} />} />;
+  return (
+    <Sheet
+      open
+      {...sheet}
+      footer={<SubmitButton label={submitLabel} danger={danger} {...submit} />}
+    />
+  );
 }

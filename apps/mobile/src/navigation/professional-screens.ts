@@ -5,6 +5,7 @@ import { NotificationsScreen } from "../modules/notifications/notifications-scre
 import { useProfessionalNews } from "../modules/offered-shifts/use-professional-news";
 import { OpenShiftsScreen } from "../modules/open-shifts/open-shifts-screen";
 import { PostingShiftsScreen } from "../modules/open-shifts/posting-shifts-screen";
+import { ProfileScreen } from "../modules/profile/profile-screen";
 import { ShiftDetailScreen } from "../modules/shift-detail/shift-detail-screen";
 import type { RoleScreens } from "./routes";
 
@@ -13,6 +14,7 @@ export const professionalScreens: RoleScreens = {
     OpenShifts: OpenShiftsScreen,
     MyShifts: MyShiftsScreen,
     Notifications: NotificationsScreen,
+    Profile: ProfileScreen,
   },
   details: { Shift: ShiftDetailScreen, Posting: PostingShiftsScreen },
   useNews: useProfessionalNews,

@@ -2,7 +2,17 @@
 
 import { counted } from "@wardwave/core";
 import type { Group, Person } from "@wardwave/schemas";
-import { Button, Column, confirm, Divider, EmptyState, IconButton, ListRow, Menu, toast } from "@wardwave/ui";
+import {
+  Button,
+  Column,
+  confirm,
+  Divider,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Menu,
+  toast,
+} from "@wardwave/ui";
 import { type ReactNode, useState } from "react";
 import { Page } from "../../components/page";
 import { PageList } from "../../components/page-list";
@@ -41,7 +51,9 @@ export function GroupScreen({ route, navigation }: ScreenProps<"Group">): ReactN
   return (
     <Page
       back
-      overline={group && hospital && `${hospital.name} · ${counted(group.members.length, "member")}`}
+      overline={
+        group && hospital && `${hospital.name} · ${counted(group.members.length, "member")}`
+      }
       title={group?.name ?? "Group"}
       query={query}
       scroll={false}
@@ -50,13 +62,33 @@ export function GroupScreen({ route, navigation }: ScreenProps<"Group">): ReactN
           <Menu
             label="Group actions"
             items={[
-              { label: "Rename", icon: "pencil-outline", disabledReason, onPress: () => setSheet("rename") },
-              { label: "Delete", icon: "trash-can-outline", danger: true, disabledReason, onPress: () => askToDelete(group) },
+              {
+                label: "Rename",
+                icon: "pencil-outline",
+                disabledReason,
+                onPress: () => setSheet("rename"),
+              },
+              {
+                label: "Delete",
+                icon: "trash-can-outline",
+                danger: true,
+                disabledReason,
+                onPress: () => askToDelete(group),
+              },
             ]}
           />
         )
       }
-      footer={group && <Button icon="plus" label="Add members" disabledReason={disabledReason} onPress={() => setSheet("add")} />}
+      footer={
+        group && (
+          <Button
+            icon="plus"
+            label="Add members"
+            disabledReason={disabledReason}
+            onPress={() => setSheet("add")}
+          />
+        )
+      }
     >
       <PageList
         query={query}
@@ -65,9 +97,18 @@ export function GroupScreen({ route, navigation }: ScreenProps<"Group">): ReactN
         renderItem={({ item }) => (group ? <Member group={group} person={item} /> : null)}
         empty={
           group ? (
-            <EmptyState icon="account-plus-outline" title="No members yet" message="Add the people who should hear of a list first." />
+            <EmptyState
+              icon="account-plus-outline"
+              title="No members yet"
+              message="Add the people who should hear of a list first."
+            />
           ) : (
-            <EmptyState icon="account-off-outline" tone="waiting" title="This group is not here" message="It was deleted, or belongs to a hospital that you do not manage." />
+            <EmptyState
+              icon="account-off-outline"
+              tone="waiting"
+              title="This group is not here"
+              message="It was deleted, or belongs to a hospital that you do not manage."
+            />
           )
         }
       />
@@ -84,7 +125,14 @@ function Member({ group, person }: { group: Group; person: Person }): ReactNode 
       <ListRow
         title={person.name}
         detail={[person.reg_number, person.email].filter(Boolean).join(" · ")}
-        trailing={<IconButton icon="account-minus-outline" label={`Remove ${person.name}`} disabled={disabled || !isMember} onPress={() => change(false)} />}
+        trailing={
+          <IconButton
+            icon="account-minus-outline"
+            label={`Remove ${person.name}`}
+            disabled={disabled || !isMember}
+            onPress={() => change(false)}
+          />
+        }
       />
       <Divider />
     </Column>

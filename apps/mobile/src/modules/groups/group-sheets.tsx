@@ -23,7 +23,10 @@ export function NewGroupSheet({ onClose, onCreated }: NewGroupSheetProps): React
   const only = hospitals.length === 1 ? hospitals[0] : undefined;
   const [id] = useState(newId);
   const create = useWrite("createGroup", { quiet: true, refreshes: ["listGroups"] });
-  const form = useForm({ resolver: zodResolver(newGroup), defaultValues: { id, name: "", hospital_id: only?.id ?? "" } });
+  const form = useForm({
+    resolver: zodResolver(newGroup),
+    defaultValues: { id, name: "", hospital_id: only?.id ?? "" },
+  });
   const hospital = useController({ control: form.control, name: "hospital_id" });
   const submit = useSubmit(form, async (body) => {
     const group = await create.mutateAsync({ body });
@@ -32,8 +35,20 @@ export function NewGroupSheet({ onClose, onCreated }: NewGroupSheetProps): React
   });
 
   return (
-    <FormSheet title="New group" subtitle={only?.name} dirty={form.formState.isDirty} submit={submit} submitLabel="Create group" onClose={onClose}>
-      <FormTextField control={form.control} name="name" label="Group name" onSubmitEditing={submit.onPress} />
+    <FormSheet
+      title="New group"
+      subtitle={only?.name}
+      dirty={form.formState.isDirty}
+      submit={submit}
+      submitLabel="Create group"
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Group name"
+        onSubmitEditing={submit.onPress}
+      />
       {!only && (
         <Select
           label="Hospital"
@@ -54,11 +69,27 @@ export interface RenameGroupSheetProps {
 
 export function RenameGroupSheet({ group, onClose }: RenameGroupSheetProps): ReactNode {
   const rename = useWrite("renameGroup", { quiet: true, refreshes: ["listGroups"] });
-  const form = useForm({ resolver: zodResolver(groupChanges), defaultValues: { name: group.name } });
-  const submit = useSubmit(form, (body) => rename.mutateAsync({ id: group.id, body }).then(onClose));
+  const form = useForm({
+    resolver: zodResolver(groupChanges),
+    defaultValues: { name: group.name },
+  });
+  const submit = useSubmit(form, (body) =>
+    rename.mutateAsync({ id: group.id, body }).then(onClose),
+  );
   return (
-    <FormSheet title="Rename group" dirty={form.formState.isDirty} submit={submit} submitLabel="Save" onClose={onClose}>
-      <FormTextField control={form.control} name="name" label="Group name" onSubmitEditing={submit.onPress} />
+    <FormSheet
+      title="Rename group"
+      dirty={form.formState.isDirty}
+      submit={submit}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Group name"
+        onSubmitEditing={submit.onPress}
+      />
     </FormSheet>
   );
 }

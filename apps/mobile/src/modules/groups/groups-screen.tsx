@@ -2,7 +2,17 @@
 
 import { counted } from "@wardwave/core";
 import type { Group } from "@wardwave/schemas";
-import { Button, Card, Column, EmptyState, Icon, Row, SectionLabel, Text, useIsWide } from "@wardwave/ui";
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Icon,
+  Row,
+  SectionLabel,
+  Text,
+  useIsWide,
+} from "@wardwave/ui";
 import { type ReactNode, useState } from "react";
 import { Page } from "../../components/page";
 import { QueryState } from "../../components/query-state";
@@ -17,7 +27,9 @@ export function GroupsScreen({ navigation }: TabProps<"Groups">): ReactNode {
   const wide = useIsWide();
   const [creating, setCreating] = useState(false);
   const open = ({ id }: Group): void => navigation.navigate("Group", { id });
-  const create = <Button compact={wide} icon="plus" label="New group" onPress={() => setCreating(true)} />;
+  const create = (
+    <Button compact={wide} icon="plus" label="New group" onPress={() => setCreating(true)} />
+  );
 
   function sections(groups: Group[]): ReactNode {
     if (groups.length === 0) {
@@ -45,7 +57,13 @@ export function GroupsScreen({ navigation }: TabProps<"Groups">): ReactNode {
   }
 
   return (
-    <Page overline="Who is invited first" title="Groups" query={query} actions={wide && create} footer={!wide && create}>
+    <Page
+      overline="Who is invited first"
+      title="Groups"
+      query={query}
+      actions={wide && create}
+      footer={!wide && create}
+    >
       <QueryState query={query}>{sections}</QueryState>
       {creating && <NewGroupSheet onClose={() => setCreating(false)} onCreated={open} />}
     </Page>

@@ -14,7 +14,9 @@ export function useMembership(group: Group, person: Person): Membership {
   const add = useWrite("addMember", { refreshes: ["listGroups"] });
   const remove = useWrite("removeMember", { refreshes: ["listGroups"] });
   // A list reuses its rows, so the call on its way may be about someone else.
-  const sending = [add, remove].find((write) => write.isPending && write.variables.user_id === person.id);
+  const sending = [add, remove].find(
+    (write) => write.isPending && write.variables.user_id === person.id,
+  );
   return {
     isMember: sending ? sending === add : group.members.some(({ id }) => id === person.id),
     change(member) {

@@ -54,7 +54,10 @@ export function usePushRegistration(): void {
     const check = async (): Promise<void> => register(await push.permission());
     void check();
     // The permission is changed in the phone's settings, and the token can change at any time.
-    const foreground = AppState.addEventListener("change", (state) => state === "active" && check());
+    const foreground = AppState.addEventListener(
+      "change",
+      (state) => state === "active" && check(),
+    );
     return () => foreground.remove();
   }, [online]);
 

@@ -22,7 +22,13 @@ export function HospitalCard({ hospital }: HospitalCardProps): ReactNode {
       <ListRow
         title={hospital.name}
         detail={zoneLabel(hospital.timezone)}
-        trailing={<IconButton icon="pencil-outline" label={`Edit ${hospital.name}`} onPress={() => setEditing(true)} />}
+        trailing={
+          <IconButton
+            icon="pencil-outline"
+            label={`Edit ${hospital.name}`}
+            onPress={() => setEditing(true)}
+          />
+        }
       />
       <Direction icon="phone-outline" text={hospital.phone} missing="No phone number yet" />
       <Direction icon="map-marker-outline" text={hospital.address} missing="No address yet" />
@@ -49,10 +55,16 @@ function Direction({ icon, text, missing }: DirectionProps): ReactNode {
   );
 }
 
-function DirectionsSheet({ hospital, onClose }: HospitalCardProps & { onClose: () => void }): ReactNode {
+function DirectionsSheet({
+  hospital,
+  onClose,
+}: HospitalCardProps & { onClose: () => void }): ReactNode {
   const { id, name, phone, address, report_to } = hospital;
   const edit = useWrite("editHospital", { quiet: true, refreshes: ["getMe"] });
-  const form = useForm({ resolver: zodResolver(hospitalDirections), defaultValues: { phone, address, report_to } });
+  const form = useForm({
+    resolver: zodResolver(hospitalDirections),
+    defaultValues: { phone, address, report_to },
+  });
   const { control, formState } = form;
   const submit = useSubmit(form, async (body) => {
     await edit.mutateAsync({ id, body });
@@ -60,7 +72,14 @@ function DirectionsSheet({ hospital, onClose }: HospitalCardProps & { onClose: (
     onClose();
   });
   return (
-    <FormSheet title="Getting there" subtitle={`Shown on every shift at ${name}`} dirty={formState.isDirty} submit={submit} submitLabel="Save" onClose={onClose}>
+    <FormSheet
+      title="Getting there"
+      subtitle={`Shown on every shift at ${name}`}
+      dirty={formState.isDirty}
+      submit={submit}
+      submitLabel="Save"
+      onClose={onClose}
+    >
       <FormTextField control={control} name="phone" label="Phone" inputMode="tel" />
       <FormTextField control={control} name="address" label="Address" multiline />
       <FormTextField control={control} name="report_to" label="Where to report" multiline />

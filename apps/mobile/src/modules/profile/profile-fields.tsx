@@ -15,8 +15,21 @@ export type ProfileFieldsProps = Pick<ProfileForm, "control">;
 export function ProfileFields({ control }: ProfileFieldsProps): ReactNode {
   return (
     <>
-      <FormTextField control={control} name="name" label="Full name" autoComplete="name" autoCapitalize="words" />
-      <FormTextField control={control} name="mobile" label="Mobile number" inputMode="tel" autoComplete="tel" hint="With its country code, such as +44." />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Full name"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="mobile"
+        label="Mobile number"
+        inputMode="tel"
+        autoComplete="tel"
+        hint="With its country code, such as +44."
+      />
       {useMe().role === "professional" && <ClaimFields control={control} />}
     </>
   );
@@ -34,7 +47,13 @@ function ClaimFields({ control }: ProfileFieldsProps): ReactNode {
         hint="Hospitals check your claims against it."
       />
       <ClaimSelect control={control} name="skill_ids" label="Skills" choices={useSkills()} />
-      <ClaimSelect control={control} name="hospital_ids" label="Admitting rights" choices={useHospitals()} hint="Every hospital where you hold them." />
+      <ClaimSelect
+        control={control}
+        name="hospital_ids"
+        label="Admitting rights"
+        choices={useHospitals()}
+        hint="Every hospital where you hold them."
+      />
     </>
   );
 }

@@ -31,8 +31,18 @@ export function ProfileScreen(): ReactNode {
       </Card>
       {professional && (
         <>
-          <ClaimsCard field="skill_ids" title="Skills" addLabel="Add or remove skills" onAdd={edit} />
-          <ClaimsCard field="hospital_ids" title="Admitting rights" addLabel="Add or remove hospitals" onAdd={edit} />
+          <ClaimsCard
+            field="skill_ids"
+            title="Skills"
+            addLabel="Add or remove skills"
+            onAdd={edit}
+          />
+          <ClaimsCard
+            field="hospital_ids"
+            title="Admitting rights"
+            addLabel="Add or remove hospitals"
+            onAdd={edit}
+          />
         </>
       )}
       <ChannelsCard />

@@ -14,7 +14,13 @@ export interface CardClaim {
 /** The right comes first. */
 export function cardClaims({ right, skills }: VerificationCard): [CardClaim, ...CardClaim[]] {
   return [
-    { name: "Admitting rights", status: right.status, reason: right.reason, scope: { right: true }, canReject: right.status !== "rejected" },
+    {
+      name: "Admitting rights",
+      status: right.status,
+      reason: right.reason,
+      scope: { right: true },
+      canReject: right.status !== "rejected",
+    },
     ...skills.map(({ skill, status, reason }) => ({
       name: skill.name,
       status,

@@ -14,7 +14,10 @@ export interface ClaimantCardProps {
   onReject: (rejecting: Rejecting) => void;
 }
 
-export const ClaimantCard = memo(function ClaimantCard({ card, onReject }: ClaimantCardProps): ReactNode {
+export const ClaimantCard = memo(function ClaimantCard({
+  card,
+  onReject,
+}: ClaimantCardProps): ReactNode {
   const { id, version, user } = card;
   const claims = cardClaims(card);
   const [right] = claims;
@@ -33,8 +36,19 @@ export const ClaimantCard = memo(function ClaimantCard({ card, onReject }: Claim
       <Menu
         label={`Decide on ${claim.name}`}
         items={[
-          claim.status === "pending" && { label: "Approve only this", icon: "check", disabledReason, onPress: () => approve(claim.scope) },
-          { label: rejectionVerb(claim), icon: "close", danger: true, disabledReason, onPress: () => onReject({ card, claim }) },
+          claim.status === "pending" && {
+            label: "Approve only this",
+            icon: "check",
+            disabledReason,
+            onPress: () => approve(claim.scope),
+          },
+          {
+            label: rejectionVerb(claim),
+            icon: "close",
+            danger: true,
+            disabledReason,
+            onPress: () => onReject({ card, claim }),
+          },
         ]}
       />
     );
@@ -70,7 +84,16 @@ export const ClaimantCard = memo(function ClaimantCard({ card, onReject }: Claim
       </View>
       {pending.length > 0 && (
         <Row align="flex-start" style={styles.decisions}>
-          {toReject && <Button compact hideReason variant="text" label="Reject" disabledReason={disabledReason} onPress={() => onReject({ card, claim: toReject })} />}
+          {toReject && (
+            <Button
+              compact
+              hideReason
+              variant="text"
+              label="Reject"
+              disabledReason={disabledReason}
+              onPress={() => onReject({ card, claim: toReject })}
+            />
+          )}
           <Button
             compact
             label={pending.length > 1 ? "Approve all" : "Approve"}

@@ -32,8 +32,10 @@ export function RejectSheet({ card, claim, onClose }: RejectSheetProps): ReactNo
 
   const verb = rejectionVerb(claim);
   const warning = [
-    claim.scope.skill_ids && `A skill counts at every hospital, so ${user.name} will see no ${claim.name} shifts anywhere.`,
-    claim.status === "verified" && "Their pending requests that depend on it are declined. Confirmed shifts stay, and are flagged.",
+    claim.scope.skill_ids &&
+      `A skill counts at every hospital, so ${user.name} will see no ${claim.name} shifts anywhere.`,
+    claim.status === "verified" &&
+      "Their pending requests that depend on it are declined. Confirmed shifts stay, and are flagged.",
   ]
     .filter(Boolean)
     .join(" ");
@@ -49,7 +51,13 @@ export function RejectSheet({ card, claim, onClose }: RejectSheetProps): ReactNo
       onClose={onClose}
     >
       {warning ? <Notice tone="caution" message={warning} /> : null}
-      <FormTextField multiline control={form.control} name="reason" label="Reason" hint="They will see this, and can send the claim again." />
+      <FormTextField
+        multiline
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint="They will see this, and can send the claim again."
+      />
     </FormSheet>
   );
 }

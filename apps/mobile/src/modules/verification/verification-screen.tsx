@@ -2,7 +2,16 @@
 
 import { keepPreviousData } from "@tanstack/react-query";
 import type { VerificationsQuery } from "@wardwave/schemas";
-import { Column, EmptyState, type EmptyStateProps, FilterChip, type Option, Row, SearchField, Segmented } from "@wardwave/ui";
+import {
+  Column,
+  EmptyState,
+  type EmptyStateProps,
+  FilterChip,
+  type Option,
+  Row,
+  SearchField,
+  Segmented,
+} from "@wardwave/ui";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Page } from "../../components/page";
@@ -23,8 +32,16 @@ const STATUSES: Option<Status>[] = [
 ];
 
 const NOTHING: Record<Status | "found", EmptyStateProps> = {
-  pending: { icon: "shield-check-outline", title: "Nobody is waiting", message: "New claims to skills and admitting rights will appear here." },
-  verified: { icon: "shield-outline", title: "Nobody is verified yet", message: "People appear here once you approve their admitting rights." },
+  pending: {
+    icon: "shield-check-outline",
+    title: "Nobody is waiting",
+    message: "New claims to skills and admitting rights will appear here.",
+  },
+  verified: {
+    icon: "shield-outline",
+    title: "Nobody is verified yet",
+    message: "People appear here once you approve their admitting rights.",
+  },
   found: { icon: "account-search-outline", title: "Nobody found", message: "Try another name." },
 };
 
@@ -57,7 +74,13 @@ export function VerificationScreen(): ReactNode {
             </Column>
             {hospitals.length > 1 && (
               <View style={styles.filter}>
-                <FilterChip label="Hospital" allLabel="All hospitals" options={optionsOf(hospitals)} value={hospital} onChange={setHospital} />
+                <FilterChip
+                  label="Hospital"
+                  allLabel="All hospitals"
+                  options={optionsOf(hospitals)}
+                  value={hospital}
+                  onChange={setHospital}
+                />
               </View>
             )}
           </Row>
