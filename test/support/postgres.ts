@@ -23,10 +23,14 @@ function unprivilegedUser() {
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 
-export async function startCluster(settings: Record<string, string | number> = { fsync: "off" }) {
+/** Given the folder of a cluster that was halted, it starts that one again. */
+export async function startCluster(
+  settings: Record<string, string | number> = { fsync: "off" },
+  keptFolder?: string,
+) {
   const programs = postgresPrograms();
   if (!programs) throw new Error("PostgreSQL is not installed: pg_config leads to no initdb");
-  const folder = await mkdtemp(join(tmpdir(), "wardwave-postgres-"));
+  const folder = keptFolder ?? (await mkdtemp(join(tmpdir(), "wardwave-postgres-")));
   const user = unprivilegedUser();
   if (user) await chown(folder, user.uid, user.gid);
   const run = (program: string, ...flags: string[]) =>
@@ -46,7 +50,9 @@ export async function startCluster(settings: Record<string, string | number> = {
   const start = () => run("pg_ctl", "start", "-l", "server.log", "-o", options.join(" "));
   const halt = (mode: "fast" | "immediate" = "fast") => run("pg_ctl", "stop", "-m", mode);
 
-  await run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
+  if (!existsSync(join(folder, "PG_VERSION"))) {
+    await run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
+  }
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
