@@ -1,5 +1,6 @@
 /** An administrator's screens. */
 
+import { ListEditorScreen } from "../modules/editor/list-editor-screen";
 import { GroupScreen } from "../modules/groups/group-screen";
 import { GroupsScreen } from "../modules/groups/groups-screen";
 import { NotificationsScreen } from "../modules/notifications/notifications-screen";
@@ -15,6 +16,7 @@ export const adminScreens: RoleScreens = {
     Profile: ProfileScreen,
   },
   details: {
+    Editor: ListEditorScreen,
     Group: GroupScreen,
   },
 };
