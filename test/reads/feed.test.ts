@@ -185,6 +185,7 @@ onBothDatabases(
           status,
           shift_id: shifts[n].id,
           hospital_name: site.hospital.name,
+          timezone: site.hospital.timezone,
         })),
       );
     });

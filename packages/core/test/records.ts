@@ -92,5 +92,6 @@ export function aCommitment(
     ends_at,
     ward: "ICU",
     hospital_name: "Riverside",
+    timezone: "Europe/London",
   };
 }

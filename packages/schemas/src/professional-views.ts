@@ -32,5 +32,6 @@ export const commitment = z.object({
   ends_at: instant,
   ward: z.string(),
   hospital_name: z.string(),
+  timezone: z.string(),
 });
 export type Commitment = z.output<typeof commitment>;

@@ -9,8 +9,8 @@ const linkedPath = location.pathname;
 const isPhone = /Android|iPhone|iPad/.test(navigator.userAgent);
 
 export function OpenInApp({ target }: OpenInAppProps): ReactNode {
-  const path = appPathFor(target);
-  if (!isPhone || linkedPath !== `${APP_BASE_PATH}${path}`) return null;
+  const path = `${APP_BASE_PATH}${appPathFor(target)}`;
+  if (!isPhone || linkedPath !== path) return null;
   return (
     <Button
       variant="outlined"

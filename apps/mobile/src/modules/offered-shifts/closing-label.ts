@@ -1,14 +1,8 @@
-/** When a list stops taking requests, in words. */
+/** When a list stops taking requests, in words: "Requests close today at 17:00". */
 
-import { foreignZoneLabel, type Moment, millis, relativeMomentLabel } from "@wardwave/core";
+import { type Moment, millis, zonedMomentLabel } from "@wardwave/core";
 
-/** "Requests close today at 17:00", with the zone where it is not the device's. */
 export function closingLabel(closesAt: Moment, zone: string, now: Moment): string {
-  return [
-    millis(closesAt) > millis(now) ? "Requests close" : "Requests closed",
-    relativeMomentLabel(closesAt, zone, now),
-    foreignZoneLabel(closesAt, zone),
-  ]
-    .filter(Boolean)
-    .join(" ");
+  const verb = millis(closesAt) > millis(now) ? "close" : "closed";
+  return `Requests ${verb} ${zonedMomentLabel(closesAt, zone, now)}`;
 }

@@ -48,7 +48,7 @@ export function OpenShiftsScreen({ route, navigation }: TabProps<"OpenShifts">):
           isFiltered ? (
             <EmptyState
               icon="filter-variant"
-              title="No shifts match these filters."
+              title="No shifts match these filters"
               action={{ label: "Clear filters", onPress: () => change(NO_FILTERS) }}
             />
           ) : (

@@ -15,6 +15,7 @@ export interface PostingActionsProps {
 }
 
 export function PostingActions({ requestable, picking, pass }: PostingActionsProps): ReactNode {
+  const { send } = picking;
   const hasPicked = picking.picked.size > 0;
   return (
     <Column gap="none">
@@ -37,7 +38,7 @@ export function PostingActions({ requestable, picking, pass }: PostingActionsPro
           />
         )}
       </Row>
-      <Button {...picking.send} />
+      <Button {...send} hideReason={send.disabledReason === send.label} />
     </Column>
   );
 }

@@ -20,15 +20,18 @@ export interface Picking {
   closeResults: () => void;
 }
 
+const NONE_PICKED = "Tick the shifts you can work";
+
 function sendLabel(bookings: number, requests: number): string {
-  if (bookings === 0) return `Request ${requests === 0 ? "shifts" : counted(requests, "shift")}`;
+  if (bookings + requests === 0) return NONE_PICKED;
+  if (bookings === 0) return `Request ${counted(requests, "shift")}`;
   return requests === 0
     ? `Book ${counted(bookings, "shift")} now`
     : `Book ${bookings} and request ${requests}`;
 }
 
 function countProblem(count: number): string | null {
-  if (count === 0) return "Tick the shifts that you can work";
+  if (count === 0) return NONE_PICKED;
   return count > LIMITS.batchSize ? `At most ${LIMITS.batchSize} at a time` : null;
 }
 

@@ -3,6 +3,7 @@
 import {
   confirmedInWeekOf,
   durationLabel,
+  foreignZoneLabel,
   lengthOf,
   overlaps,
   REQUEST_STATUS_LABEL,
@@ -14,6 +15,7 @@ import {
 import type { Commitment, OfferedShift } from "@wardwave/schemas";
 import { Card, ListRow, Row, Tag, type TagProps, Text } from "@wardwave/ui";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { ShiftProps } from "../offered-shifts/shift-props";
 import { useOpenShift } from "../offered-shifts/use-open-shift";
 import { useCommitments } from "../offered-shifts/use-shifts";
@@ -40,6 +42,13 @@ function weekSentence({ shift, standing }: ShiftProps, others: readonly Commitme
   return shift.clash_shift_id ? `${confirmed}.` : `${confirmed}, or ${total} with this shift.`;
 }
 
+function onItsOwnClock(other: Commitment): string {
+  const { timezone, starts_at } = other;
+  return [spanLabel(other, timezone), foreignZoneLabel(starts_at, timezone)]
+    .filter(Boolean)
+    .join(" ");
+}
+
 export function AroundCard(props: ShiftProps): ReactNode {
   const { shift } = props;
   const openShift = useOpenShift();
@@ -47,15 +56,14 @@ export function AroundCard(props: ShiftProps): ReactNode {
   // Without their other shifts, "No clashes" would be a guess.
   if (!others) return null;
 
-  const zone = shift.hospital.timezone;
-  const timeline = timelineAround(shift, others, zone);
+  const timeline = timelineAround(shift, others, shift.hospital.timezone);
   const drawn = new Set(timeline.lanes.flat().map(({ commitment }) => commitment));
 
   return (
     <Card label="Around this shift">
       <Row spread wrap gap="xs">
         <Text variant="overline">Around this shift</Text>
-        <Row wrap gap="xs" style={{ flexShrink: 1 }}>
+        <Row wrap gap="xs" style={styles.verdicts}>
           {verdicts(shift, others).map((verdict) => (
             <Tag key={verdict.label} {...verdict} />
           ))}
@@ -67,7 +75,7 @@ export function AroundCard(props: ShiftProps): ReactNode {
         .map((other) => (
           <ListRow
             key={other.shift_id}
-            title={spanLabel(other, zone)}
+            title={onItsOwnClock(other)}
             detail={`${REQUEST_STATUS_LABEL[other.status]} · ${other.ward} · ${other.hospital_name}`}
             onPress={() => openShift(other.shift_id)}
           />
@@ -78,3 +86,5 @@ export function AroundCard(props: ShiftProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ verdicts: { flexShrink: 1 } });

@@ -1,6 +1,6 @@
 /** What the hospital changed since the professional last looked, old beside new. */
 
-import { relativeMomentLabel, termChanges } from "@wardwave/core";
+import { termChanges, zonedMomentLabel } from "@wardwave/core";
 import type { OfferedShift, Terms } from "@wardwave/schemas";
 import { Card, Icon, Row, Text } from "@wardwave/ui";
 import type { ReactNode } from "react";
@@ -21,7 +21,7 @@ export function ChangesCard({ shift, was }: ChangesCardProps): ReactNode {
   return (
     <Card tone="changed" label="What changed" gap="sm">
       <Text variant="overline" color="changed" role="status">
-        Changed {shift.changed_at && relativeMomentLabel(shift.changed_at, zone, now)}
+        Changed {shift.changed_at && zonedMomentLabel(shift.changed_at, zone, now)}
       </Text>
       {changes.map((change) => (
         <Row

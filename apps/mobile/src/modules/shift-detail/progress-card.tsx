@@ -1,6 +1,6 @@
 /** The steps that the professional's request has been through. */
 
-import { type ProgressStep, relativeMomentLabel, requestProgress } from "@wardwave/core";
+import { type ProgressStep, requestProgress, zonedMomentLabel } from "@wardwave/core";
 import type { ShiftRequest } from "@wardwave/schemas";
 import { Card, Column, Icon, type IconProps, Row, SPACE, Text, useColors } from "@wardwave/ui";
 import type { ReactNode } from "react";
@@ -39,7 +39,7 @@ export function ProgressCard({ request, zone }: ProgressCardProps): ReactNode {
                   <Text variant={state === "waiting" ? "body" : "strong"}>{title}</Text>
                   {at && (
                     <Text variant="small" color="muted">
-                      {relativeMomentLabel(at, zone, now)}
+                      {zonedMomentLabel(at, zone, now)}
                     </Text>
                   )}
                 </Row>

@@ -95,7 +95,6 @@ function Unavailable({ shift, standing, answers }: ActionsProps): ReactNode {
         tone={standing === "cancelled" ? "urgent" : "waiting"}
         title={refusal?.code === standing ? refusal.text : reason}
       />
-      <CalendarButton shift={shift} standing={standing} />
       <Button {...seeOpenShifts} />
     </>
   );

@@ -30,7 +30,7 @@ export function ShiftDetailScreen({ route }: ScreenProps<"Shift">): ReactNode {
       <Page back title="Shift" footer={<Button {...seeOpenShifts} />}>
         <EmptyState
           icon="link-variant-off"
-          title="This shift isn't open to you."
+          title="This shift isn't open to you"
           message="It may need a skill or admitting rights that you don't hold, or the link may be for another account."
         />
         <OtherShifts insteadOf={id} />

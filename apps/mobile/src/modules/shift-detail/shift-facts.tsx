@@ -1,8 +1,9 @@
-/** The cards of Shift detail, in the order that a decision needs them. */
+/** The cards of Shift detail, in the order that deciding needs them or, once confirmed, arriving. */
 
-import { isObstacle } from "@wardwave/core";
+import type { Standing } from "@wardwave/core";
 import { Card, Text } from "@wardwave/ui";
 import type { ReactNode } from "react";
+import { CalendarButton } from "../calendar/calendar-button";
 import type { ShiftProps } from "../offered-shifts/shift-props";
 import { AroundCard } from "./around-card";
 import { ChangesCard } from "./changes-card";
@@ -14,29 +15,40 @@ import { RateAndSlots } from "./rate-and-slots";
 import { TimesCard } from "./times-card";
 import { useEarlierTerms } from "./use-earlier-terms";
 
+/** A clash is the one obstacle that the timeline explains. With any other, the shift is gone. */
+const AHEAD: readonly Standing[] = ["open", "requested", "confirmed", "overlap"];
+
 export function ShiftFacts(props: ShiftProps): ReactNode {
   const { shift, standing } = props;
   const was = useEarlierTerms(shift);
-  // A clash is the one obstacle that the timeline explains.
-  const isLost = isObstacle(standing) && standing !== "overlap";
-  const isAhead = !isLost && standing !== "worked";
-
-  return (
+  const isAhead = AHEAD.includes(standing);
+  const onArrival = (
     <>
-      <TimesCard {...props} />
-      {was && isAhead && <ChangesCard shift={shift} was={was} />}
-      <RateAndSlots {...props} />
-      {shift.my_request && (
-        <ProgressCard request={shift.my_request} zone={shift.hospital.timezone} />
-      )}
-      {isLost && <OtherShifts insteadOf={shift.id} near={shift.starts_at} />}
-      {isAhead && <AroundCard {...props} />}
       {shift.notes ? (
         <Card overline="Notes">
           <Text selectable>{shift.notes}</Text>
         </Card>
       ) : null}
       <HospitalCard hospital={shift.hospital} />
+    </>
+  );
+
+  return (
+    <>
+      <TimesCard {...props} />
+      {standing !== "confirmed" && <CalendarButton {...props} />}
+      {was && isAhead && <ChangesCard shift={shift} was={was} />}
+      <RateAndSlots {...props} />
+      {standing === "confirmed" && onArrival}
+      {shift.my_request && (
+        <ProgressCard request={shift.my_request} zone={shift.hospital.timezone} />
+      )}
+      {isAhead ? (
+        <AroundCard {...props} />
+      ) : (
+        <OtherShifts insteadOf={shift.id} near={shift.starts_at} />
+      )}
+      {standing !== "confirmed" && onArrival}
       <ListCard {...props} />
     </>
   );

@@ -71,9 +71,13 @@ const byIds = prepared<Viewer & { ids: readonly string[] }, OwnRequest>(({ userI
 
 const commitments = paged<Viewer, Commitment>(SOONEST_REQUEST, ({ userId, now }, page) => ({
   item: jsonObject<Commitment>({
-    ...storedFields(commitment.omit({ ward: true, hospital_name: true }), shiftRequests),
+    ...storedFields(
+      commitment.omit({ ward: true, hospital_name: true, timezone: true }),
+      shiftRequests,
+    ),
     ward: sql`shifts.ward`,
     hospital_name: sql`(select name from hospitals where hospitals.id = shifts.hospital_id)`,
+    timezone: sql`(select timezone from hospitals where hospitals.id = shifts.hospital_id)`,
   }),
   rows: sql`${fromRequests} ${page.where(
     sql`shift_requests.user_id = ${userId}`,
