@@ -22,8 +22,9 @@ export async function startSmtpInbox() {
     disableReverseLookup: true,
     closeTimeout: 50,
     async onData(stream, { envelope }, accept) {
-      const mail = await simpleParser(stream);
-      if (inbox.hanging) return;
+      // A sender that is killed can leave half a mail.
+      const mail = await simpleParser(stream).catch(() => null);
+      if (!mail || inbox.hanging) return;
       setTimeout(() => {
         mails.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });
         accept();

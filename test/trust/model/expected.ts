@@ -42,6 +42,19 @@ export function isBusy(state, user_id, shift) {
   );
 }
 
+/** They were declined or released on one of the list's shifts, or on a shift that it continues. */
+export function wasTurnedDown(state, user_id, list_id) {
+  const shiftIds = where(state.shifts, { list_id }).flatMap((shift) => [
+    shift.id,
+    shift.rest_of_id,
+  ]);
+  return where(state.requests, { user_id }).some(
+    ({ shift_id, status, cause }) =>
+      shiftIds.includes(shift_id) &&
+      (cause === "released" || (status === "declined" && cause === "decision")),
+  );
+}
+
 /** "ok" or the refusal, for the two calls that book people. */
 export const expectedOutcome = {
   requestShift(state, { as, body }, now) {

@@ -1,7 +1,8 @@
 /** What is true of one call taken alone, once the timers and deliveries have caught up with it. */
 
+import { HOUR } from "@wardwave/core";
 import { isActive, isEligible, isLive, isReached } from "./expected";
-import { broken, mismatches, personAndShift, told } from "./invariants";
+import { broken, excess, mismatches, personAndShift, told } from "./invariants";
 import { byId, has, where } from "./state";
 
 const TERMS = ["starts_at", "ends_at", "ward", "rate_note", "notes"];
@@ -52,7 +53,7 @@ const RULES = {
     mismatches(
       told(added(step, "notifications"), "changed"),
       altered(step, "shifts", TERMS).flatMap(({ id }) =>
-        where(step.before.requests, { shift_id: id }).filter(isActive).map(personAndShift),
+        where(step.after.requests, { shift_id: id }).filter(isActive).map(personAndShift),
       ),
     ),
 
@@ -79,6 +80,15 @@ const RULES = {
       altered({ before, after }, table, ["status"]).filter(({ id }) =>
         ["cancelled", "declined", "withdrawn"].includes(byId(before[table], id)?.status),
       ),
+    ),
+
+  "whoever was confirmed 12 hours ahead is reminded then": ({ after, now }) =>
+    excess(
+      where(after.requests, { status: "confirmed" })
+        .filter(({ confirmed_at, starts_at }) => confirmed_at <= starts_at - 12 * HOUR)
+        .filter(({ starts_at }) => starts_at - 12 * HOUR <= now && now < starts_at)
+        .map(personAndShift),
+      told(after.notifications, "reminder"),
     ),
 
   "nothing that is due is left undone": ({ after, now }) => {
