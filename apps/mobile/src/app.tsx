@@ -5,6 +5,7 @@ import { loadAsync } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -19,7 +20,7 @@ import { push } from "./platform/push";
 
 void preventAutoHideAsync();
 // In a browser this takes the tabs that are out of view out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 watchConnectivity();
 
 export function App(): ReactNode {

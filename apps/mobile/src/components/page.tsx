@@ -80,7 +80,12 @@ export function Page({
     <View
       style={[
         styles.fill,
-        { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom },
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: aboveTabs ? 0 : insets.bottom,
+        },
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -1,6 +1,7 @@
 /** Keeps one account's cache on the device, so that screens open at once and work offline. */
 
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type { InfiniteData } from "@tanstack/react-query";
 import {
   type PersistedClient,
   PersistQueryClientProvider,
@@ -14,6 +15,15 @@ import { useSession } from "./session";
 
 /** Android cannot read back a value of over 2 MB, and drafts share a browser's 5 MB. */
 const MOST_CHARACTERS = 1_500_000;
+
+/** Every stored page is read again at launch, so a long scroll is not kept whole. */
+const MOST_PAGES = 4;
+
+function firstPages(data: object): object {
+  if (!("pageParams" in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, MOST_PAGES), pageParams: pageParams.slice(0, MOST_PAGES) };
+}
 
 function newestThatFit(client: PersistedClient): string {
   let room = MOST_CHARACTERS;
@@ -43,6 +53,7 @@ function optionsFor(userId: string): PersistQueryClientProviderProps["persistOpt
     maxAge: KEPT_FOR,
     buster: expo.version,
     dehydrateOptions: {
+      serializeData: firstPages,
       shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.stored !== false,
     },
   };

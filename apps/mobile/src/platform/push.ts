@@ -1,7 +1,7 @@
 /** The phone's notifications: their permission, the device's own token, and taps. */
 
 import { appPathFor } from "@wardwave/core";
-import { notification } from "@wardwave/schemas";
+import { id } from "@wardwave/schemas";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { followPath } from "./links";
@@ -19,12 +19,12 @@ export interface Push {
   forget: () => Promise<unknown>;
 }
 
-const target = notification.pick({ shift_id: true, posting_id: true }).partial();
-
 function follow(tap: Notifications.NotificationResponse | null): void {
   if (!tap) return;
-  const about = target.safeParse(tap.notification.request.content.data).data;
-  followPath(about ? appPathFor(about) : "/notifications");
+  const { data } = tap.notification.request.content;
+  // FCM carries only text, so a missing id may come as "" or "null".
+  const idOf = (key: string): string | undefined => id.safeParse(data?.[key]).data;
+  followPath(appPathFor({ shift_id: idOf("shift_id"), posting_id: idOf("posting_id") }));
   Notifications.clearLastNotificationResponse();
 }
 
