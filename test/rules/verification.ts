@@ -103,11 +103,25 @@ export function verification(server: StandIn) {
   test("rejecting a card rejects only its right, and a skill is rejected only by name", async () => {
     const { north, lake } = await twoHospitals(server);
     const dev = await applicant(north, [north.hospital, lake.hospital]);
-    await lake.admin.reject(await lake.admin.cardOf(dev), { reason: "No papers" });
+    const card = await lake.admin.cardOf(dev);
+    await lake.admin.reject(card, { reason: "No papers" });
     expect(await claimsOf(dev)).toEqual({ skills: ["pending"], rights: ["pending", "rejected"] });
     const named = { skill_ids: [north.skill.id], reason: "Not on the register" };
-    await north.admin.reject(await north.admin.cardOf(dev), named);
+    await lake.admin.reject(card, named);
     expect(await claimsOf(dev)).toEqual({ skills: ["rejected"], rights: ["pending", "rejected"] });
+  });
+
+  test("a decision that names nothing touches only what is pending", async () => {
+    const here = await scene(server);
+    const { admin, ana } = here;
+    const dev = await applicant(here);
+    const card = await admin.reject(await admin.cardOf(dev), { reason: "No papers" });
+    await admin.approve(card);
+    expect(await codeOf(admin.approve(card, { right: true }))).toBe("not_pending");
+    expect(await claimsOf(dev)).toEqual({ skills: ["verified"], rights: ["rejected"] });
+
+    const settled = await admin.cardOf(ana, "verified");
+    expect(await codeOf(admin.reject(settled, { reason: "No" }))).toBe("not_pending");
   });
 
   test("taking back a verified skill needs a verified right at one's own hospital", async () => {

@@ -36,9 +36,10 @@ function scopeOf(card: Card, { right, skill_ids }: Approval, verdict: Verdict): 
   const skills = named
     ? card.skills.filter((claim) => skill_ids?.includes(claim.skill_id))
     : verdict.defaultSkills(card);
+  const coversRight = named ? right === true : card.right.status !== "rejected";
   return {
     named,
-    right: (right === true || !named) && card.right.status !== verdict.status,
+    right: coversRight && card.right.status !== verdict.status,
     skills: skills.filter((claim) => claim.status !== verdict.status),
   };
 }
@@ -112,7 +113,8 @@ export function approveVerification(
     reason: null,
     defaultSkills: (card) => card.skills.filter((claim) => claim.status === "pending"),
     requireAllowed(card, scope) {
-      if ([card.right, ...scope.skills].some((claim) => claim.status === "rejected")) {
+      const covered = scope.right ? [card.right, ...scope.skills] : scope.skills;
+      if (covered.some((claim) => claim.status === "rejected")) {
         throw new Refusal("not_pending", "This was rejected. They need to send it again first.");
       }
     },
@@ -137,9 +139,7 @@ export function rejectVerification(
         );
       }
       const takesSkillBack = scope.skills.some((claim) => claim.status === "verified");
-      if (right.status === "rejected" || (takesSkillBack && right.status !== "verified")) {
-        throw notAllowed();
-      }
+      if (takesSkillBack && right.status !== "verified") throw notAllowed();
     },
   });
 }
