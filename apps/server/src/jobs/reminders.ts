@@ -1,7 +1,7 @@
 /** The reminders that are due on some locked lists. Their conditions are tested now, not before. */
 
 import { rowsOf, shiftLists, shiftRequests, uuids } from "@wardwave/db";
-import { type SQL, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Change } from "../services/change/change";
 import { type LockedList, lockedList } from "../services/change/locks";
 import { closingSoon, stillUnfilled } from "../services/messages/list-notices";
@@ -9,11 +9,8 @@ import { remindOnce } from "../services/messages/remind-once";
 import { startingSoon } from "../services/messages/shift-notices";
 import { isTakingRequests, requestRefusal } from "../services/rules/booking";
 import { isOpenAndAhead } from "../services/rules/eligibility";
+import { idsOf } from "../services/rules/sql";
 import { readShifts } from "../services/shifts/stored-shift";
-
-function idsOf(lists: LockedList[]): SQL {
-  return uuids(lists.map(({ id }) => id));
-}
 
 /** Invitees who have not passed, have made no request, and still have something to request. */
 export async function remindInvitees(change: Change, lists: LockedList[]): Promise<void> {

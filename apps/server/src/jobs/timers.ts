@@ -4,13 +4,13 @@
  * of processes can run these at once.
  */
 
-import { rowsOf, shiftLists, uuids, waveSteps } from "@wardwave/db";
+import { rowsOf, shiftLists, waveSteps } from "@wardwave/db";
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { Change } from "../services/change/change";
 import { type LockedList, lockLists } from "../services/change/locks";
 import { runChange } from "../services/change/run-change";
 import type { ServiceContext } from "../services/context";
-import { isoText } from "../services/rules/sql";
+import { idsOf, isoText } from "../services/rules/sql";
 import { advanceLists } from "../services/waves/advance";
 import { remindAdministrators, remindConfirmed, remindInvitees } from "./reminders";
 import { startShifts } from "./shift-starts";
@@ -29,9 +29,7 @@ async function runWavesAndDeadlines(change: Change, lists: LockedList[]): Promis
   await change.tx
     .update(waveSteps)
     .set({ held: true })
-    .where(
-      sql`list_id = any(${uuids(lists.map(({ id }) => id))}) and sent_at is null and due_at <= ${change.now}`,
-    );
+    .where(sql`list_id = any(${idsOf(lists)}) and sent_at is null and due_at <= ${change.now}`);
 }
 
 const SCHEDULE: Record<string, Timer> = {

@@ -2,7 +2,7 @@
 
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { history, postings, shiftLists, shifts, uuids } from "@wardwave/db";
+import { history, postings, shiftLists, shifts } from "@wardwave/db";
 import type { DraftPosting, NewList, NewPosting, NewShift } from "@wardwave/schemas";
 import { eq, sql } from "drizzle-orm";
 import { found, Refusal } from "../../refusal";
@@ -10,6 +10,7 @@ import { manages, requireHospital } from "../caller";
 import { type Act, onList, record, touchList } from "../change/change";
 import { differences, type Saved, stale } from "../change/edits";
 import { type LockedList, lockedList, lockLists, lockManagedPosting } from "../change/locks";
+import { idsOf } from "../rules/sql";
 import { inLists, insertShifts, readShifts, requireSkills } from "../shifts/stored-shift";
 import { reviseList } from "./list-state";
 
@@ -59,10 +60,7 @@ async function insertSections(
       created_at: createdAt,
     })),
   );
-  const lists = await lockLists(
-    change,
-    sql`shift_lists.id = any(${uuids(added.map(({ id }) => id))})`,
-  );
+  const lists = await lockLists(change, sql`shift_lists.id = any(${idsOf(added)})`);
   await insertShifts(
     change,
     added.map((section) => ({ ...section, list: lockedList(lists, section.id) })),
@@ -111,7 +109,7 @@ async function lockDraft(change: Act, postingId: string): Promise<LockedList[]> 
 }
 
 async function deleteLists(change: Act, lists: LockedList[]): Promise<void> {
-  await change.tx.delete(shiftLists).where(sql`id = any(${uuids(lists.map(({ id }) => id))})`);
+  await change.tx.delete(shiftLists).where(sql`id = any(${idsOf(lists)})`);
   for (const list of lists) {
     record(change, onList(list), "draft_deleted", `Deleted the draft ${list.title}`);
     change.refresh.push({ topic: "lists", hospital_id: list.hospital_id });
@@ -181,7 +179,7 @@ export async function saveDraft(
   await deleteLists(change, removed);
   await tx.delete(shifts).where(inLists(editedLists));
   // The editor saves as people type, so only each person's latest save is kept.
-  await tx.delete(history).where(sql`list_id = any(${uuids(editedLists.map(({ id }) => id))})
+  await tx.delete(history).where(sql`list_id = any(${idsOf(editedLists)})
     and action = 'draft_saved' and actor_id = ${actor.id}`);
   for (const { list, edits } of edited) {
     await reviseList(change, list, edits);

@@ -1,12 +1,13 @@
 /** Keeps a locked list's status, deadline and reminders true to its shifts and the time. */
 
-import { invites, rowsOf, shiftLists, uuids } from "@wardwave/db";
+import { invites, rowsOf, shiftLists } from "@wardwave/db";
 import type { ListStatus } from "@wardwave/schemas";
 import { eq, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import { type Change, onList, record, touchList } from "../change/change";
 import type { LockedList } from "../change/locks";
 import { deadlineReminderAt } from "../rules/reminder-times";
+import { idsOf } from "../rules/sql";
 
 export function isLive(list: { status: ListStatus }): boolean {
   return list.status === "preferred" || list.status === "open";
@@ -61,7 +62,7 @@ export async function settleStatuses(change: Change, lists: readonly LockedList[
   if (published.length === 0) return;
   const withRoom = await rowsOf<{ id: string }>(
     change.tx,
-    sql`select list.id from unnest(${uuids(published.map((list) => list.id))}) list(id)
+    sql`select list.id from unnest(${idsOf(published)}) list(id)
       where exists (select from shifts where list_id = list.id and status = 'open')`,
   );
 

@@ -7,6 +7,7 @@ import { found, invalid } from "../../refusal";
 import { requireHospital } from "../caller";
 import { type Act, type Change, touchShift } from "../change/change";
 import { type LockedList, listsOf, lockedList, lockLists } from "../change/locks";
+import { idsOf } from "../rules/sql";
 
 export type ShiftRow = typeof shifts.$inferSelect;
 export type NamedShift = ShiftRow & { skill_name: string };
@@ -20,7 +21,7 @@ export interface ListedShift {
 export const namedShift = { ...getTableColumns(shifts), skill_name: skills.name };
 
 export function inLists(lists: readonly LockedList[]): SQL {
-  return sql`shifts.list_id = any(${uuids(lists.map((list) => list.id))})`;
+  return sql`shifts.list_id = any(${idsOf(lists)})`;
 }
 
 /** Soonest first. */

@@ -12,6 +12,7 @@ import { invited } from "../messages/list-notices";
 import { turnedDown } from "../rules/booking";
 import { eligibility, isOpenAndAhead } from "../rules/eligibility";
 import { deadlineReminderAt } from "../rules/reminder-times";
+import { idsOf } from "../rules/sql";
 import { readShifts } from "../shifts/stored-shift";
 
 /** The people newly invited to one list for one of its skills. */
@@ -22,7 +23,7 @@ interface Invitation {
 }
 
 function inviteStatement(now: string, lists: readonly LockedList[], only: string | undefined): SQL {
-  const listIds = uuids(lists.map(({ id }) => id));
+  const listIds = idsOf(lists);
   const openedIds = uuids(lists.filter((list) => list.opened_at).map(({ id }) => id));
   const chosen = only ? sql`user_id = ${only}` : sql`true`;
 

@@ -1,13 +1,14 @@
 /** A list's ladder of preferred groups. */
 
 import { listed, momentLabel, waveTimeProblem } from "@wardwave/core";
-import { uuids, waveSteps } from "@wardwave/db";
+import { waveSteps } from "@wardwave/db";
 import { eq, sql } from "drizzle-orm";
 import { found, invalid, Refusal } from "../../refusal";
 import { type Act, type Change, onList, record, touchRequests } from "../change/change";
 import { requireVersion } from "../change/edits";
 import { type LockedList, lockManagedList } from "../change/locks";
 import { reviseList } from "../lists/list-state";
+import { idsOf } from "../rules/sql";
 
 export type Step = typeof waveSteps.$inferSelect;
 
@@ -16,7 +17,7 @@ export function readSteps({ tx }: Change, lists: readonly LockedList[]): Promise
   return tx
     .select()
     .from(waveSteps)
-    .where(sql`list_id = any(${uuids(lists.map(({ id }) => id))})`)
+    .where(sql`list_id = any(${idsOf(lists)})`)
     .orderBy(waveSteps.due_at);
 }
 
