@@ -4,7 +4,8 @@ import type { LinkTarget } from "@wardwave/core";
 import type { ReactNode } from "react";
 
 export interface OpenInAppProps {
-  target: LinkTarget;
+  /** Left out on Sign-in, which stands in for whichever page was linked. */
+  target?: LinkTarget;
 }
 
 export function OpenInApp(_: OpenInAppProps): ReactNode {

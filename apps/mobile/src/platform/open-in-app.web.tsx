@@ -9,15 +9,17 @@ const linkedPath = location.pathname;
 const isPhone = /Android|iPhone|iPad/.test(navigator.userAgent);
 
 export function OpenInApp({ target }: OpenInAppProps): ReactNode {
-  const path = `${APP_BASE_PATH}${appPathFor(target)}`;
-  if (!isPhone || linkedPath !== path) return null;
+  const linked = target
+    ? linkedPath === `${APP_BASE_PATH}${appPathFor(target)}`
+    : linkedPath !== `${APP_BASE_PATH}/` && linkedPath === location.pathname;
+  if (!isPhone || !linked) return null;
   return (
     <Button
       variant="outlined"
       compact
       icon="cellphone"
       label="Open in the app"
-      onPress={() => location.assign(`${APP_SCHEME}:/${path}`)}
+      onPress={() => location.assign(`${APP_SCHEME}:/${linkedPath}`)}
     />
   );
 }

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { OfflineBanner } from "../../components/offline-banner";
+import { OpenInApp } from "../../platform/open-in-app";
 import { CodeForm } from "./code-form";
 import { EmailForm } from "./email-form";
 
@@ -52,6 +53,7 @@ export function SignInScreen(): ReactNode {
                 }}
               />
             )}
+            {!sent && <OpenInApp />}
           </Column>
           <View style={styles.below} />
         </ScrollView>
