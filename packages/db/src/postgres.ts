@@ -3,6 +3,7 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
+import type { Database } from "./database";
 import type { DatabaseHandle } from "./handle";
 import { MIGRATIONS, refuseNewerSchema } from "./migrations";
 import { openRelay } from "./relay";
@@ -15,6 +16,8 @@ const SESSION_SETTINGS = [
   "idle_in_transaction_session_timeout=60s",
   // Compiling a plan takes longer than any of these statements runs.
   "jit=off",
+  // The default suits spinning disks, and scans a region's rows where a few look-ups would do.
+  "random_page_cost=1.1",
 ];
 
 // A lost connection also fails the statement that needed it, and is reported there.
@@ -50,11 +53,15 @@ export async function openPostgres(url: string, poolSize?: number): Promise<Data
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
 
   const db = drizzle(pool);
+  // A connection is always the same object to `work`, which can then keep statements built for it.
+  const connections = new WeakMap<pg.PoolClient, Database>();
   // Drizzle never gives back a connection whose `begin` failed, so outages would empty the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
+    const own = connections.get(client) ?? drizzle(client);
+    connections.set(client, own);
     try {
-      return await drizzle(client).transaction(work, config);
+      return await own.transaction(() => work(own as Parameters<typeof work>[0]), config);
     } finally {
       client.release();
     }

@@ -4,6 +4,7 @@ import type { EndpointName, Endpoints, PathParam, ReplyOf } from "@wardwave/sche
 import type { z } from "zod";
 import type { SignedIn } from "../services/accounts/sessions";
 import type { ServiceContext } from "../services/context";
+import type { JsonText } from "../services/views/query/json";
 
 /** A reply that needs more than the endpoint's usual status and headers. */
 export class Answer<Body> {
@@ -32,7 +33,11 @@ export interface Call<Name extends EndpointName, Route = Endpoints[Name]> {
 
 export type Handler<Name extends EndpointName> = (
   call: Call<Name>,
-) => Promise<ReplyOf<Name> extends undefined ? unknown : ReplyOf<Name> | Answer<ReplyOf<Name>>>;
+) => Promise<
+  ReplyOf<Name> extends undefined
+    ? unknown
+    : ReplyOf<Name> | JsonText<ReplyOf<Name>> | Answer<ReplyOf<Name>>
+>;
 
 /** A handler for every endpoint of a table. */
 export type Handlers<Table> = { [Name in keyof Table & EndpointName]: Handler<Name> };

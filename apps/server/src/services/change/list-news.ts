@@ -1,8 +1,9 @@
 /** Numbers each touched list's live event, and reads its payload inside the transaction. */
 
-import { rowsOf, uuids } from "@wardwave/db";
+import { shiftLists } from "@wardwave/db";
 import type { ShiftNews } from "@wardwave/schemas";
 import { sql } from "drizzle-orm";
+import { someIds, statement } from "../statement";
 import type { Change } from "./change";
 import type { ListNews } from "./news";
 
@@ -10,22 +11,32 @@ type Row = Omit<ListNews, "adminsOnly" | "shifts"> & {
   shifts: (ShiftNews & { skill_id: string })[];
 };
 
+const numberNews = statement<Record<"listIds" | "shiftIds" | "wholeLists", string[]>, Row[]>(
+  (tx, { listIds, shiftIds, wholeLists }) =>
+    tx
+      .update(shiftLists)
+      .set({ seq: sql`seq + 1` })
+      .where(sql`id = any(${someIds(listIds)})`)
+      .returning({
+        list_id: shiftLists.id,
+        hospital_id: shiftLists.hospital_id,
+        seq: shiftLists.seq,
+        status: shiftLists.status,
+        list_version: shiftLists.version,
+        shifts: sql<Row["shifts"]>`(select coalesce(json_agg(news), '[]') from (
+          select id, slots, filled, status, version, skill_id from shifts
+          where list_id = shift_lists.id
+            and (id = any(${someIds(shiftIds)}) or shift_lists.id = any(${someIds(wholeLists)}))
+        ) news)`,
+      }),
+);
+
 export async function saveListNews({ tx, touched }: Change): Promise<ListNews[]> {
   if (touched.size === 0) return [];
   const shiftIds = [...touched.values()].flatMap((touch) => [...touch.formerSkills.keys()]);
   const wholeLists = [...touched].filter(([, touch]) => touch.allShifts).map(([id]) => id);
 
-  const rows = await rowsOf<Row>(
-    tx,
-    sql`update shift_lists set seq = seq + 1 where id = any(${uuids([...touched.keys()])})
-      returning id as list_id, hospital_id, seq, status, version as list_version, (
-        select coalesce(json_agg(news), '[]') from (
-          select id, slots, filled, status, version, skill_id from shifts
-          where list_id = shift_lists.id
-            and (id = any(${uuids(shiftIds)}) or list_id = any(${uuids(wholeLists)}))
-        ) news
-      ) as shifts`,
-  );
+  const rows = await numberNews(tx, { listIds: [...touched.keys()], shiftIds, wholeLists });
   return rows.map((row) => {
     const touch = touched.get(row.list_id);
     return {

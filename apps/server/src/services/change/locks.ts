@@ -6,10 +6,11 @@
  * alone. Otherwise a publish and a verification that run together would each miss the other.
  */
 
-import { hospitals, postings, shiftLists, users, uuids } from "@wardwave/db";
+import { type Database, hospitals, postings, shiftLists, users, uuids } from "@wardwave/db";
 import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { found, notAllowed } from "../../refusal";
 import { requireHospital } from "../caller";
+import { type Query, type Statement, someIds, statement } from "../statement";
 import type { Act, Change } from "./change";
 
 const HOSPITAL_LOCKS = sql.raw("7101");
@@ -29,20 +30,19 @@ export async function lockClaims({ tx }: Change, userId: string): Promise<void> 
  * Locks the `hospital_id`s of a query. Advisory locks queue fairly, where a row that is always
  * shared by someone would starve a verification.
  */
-export async function lockHospitals(
-  change: Change,
-  query: SQL,
-  mode: "shared" | "alone",
-): Promise<void> {
+function hospitalLocks(tx: Database, query: SQL, mode: "shared" | "alone"): Query<unknown> {
   const lock = mode === "shared" ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
-  await change.tx.execute(sql`select ${lock}(${HOSPITAL_LOCKS}, key) from (
+  return tx.select({ locked: sql`${lock}(${HOSPITAL_LOCKS}, key)` }).from(sql`(
     select distinct hashtext(hospital_id::text) as key from (${query}) chosen order by key
   ) keys`);
 }
 
-export async function lockLists(change: Change, which: SQL): Promise<LockedList[]> {
-  await lockHospitals(change, sql`select hospital_id from shift_lists where ${which}`, "shared");
-  const lists = await change.tx
+function sharedHospitalLocks(tx: Database, lists: SQL): Query<unknown> {
+  return hospitalLocks(tx, sql`select hospital_id from shift_lists where ${lists}`, "shared");
+}
+
+function listLocks(tx: Database, which: SQL): Query<LockedList[]> {
+  return tx
     .select({
       ...getTableColumns(shiftLists),
       hospital_name: hospitals.name,
@@ -56,15 +56,64 @@ export async function lockLists(change: Change, which: SQL): Promise<LockedList[
     .where(which)
     .orderBy(shiftLists.id)
     .for("no key update", { of: shiftLists });
+}
+
+function personLocks(tx: Database, ids: SQL): Query<unknown> {
+  return tx
+    .select({ id: users.id })
+    .from(users)
+    .where(sql`users.id = any(${ids})`)
+    .orderBy(users.id)
+    .for("no key update");
+}
+
+export async function lockHospitals(
+  { tx }: Change,
+  query: SQL,
+  mode: "shared" | "alone",
+): Promise<void> {
+  await hospitalLocks(tx, query, mode);
+}
+
+export async function lockLists(change: Change, which: SQL): Promise<LockedList[]> {
+  await sharedHospitalLocks(change.tx, which);
+  const lists = await listLocks(change.tx, which);
   change.now = change.readClock();
   return lists;
 }
 
+function listsOwning(table: "shifts" | "shift_requests", ids: SQL): SQL {
+  return sql`shift_lists.id = any(array(
+    select list_id from ${sql.raw(table)} owned where owned.id = any(${ids})
+  ))`;
+}
+
 /** The lists that these shifts or requests belong to. */
 export function listsOf(table: "shifts" | "shift_requests", ids: readonly string[]): SQL {
-  return sql`shift_lists.id = any(array(
-    select list_id from ${sql.raw(table)} owned where owned.id = any(${uuids(ids)})
-  ))`;
+  return listsOwning(table, uuids(ids));
+}
+
+function ofRequests<Result>(
+  locks: (tx: Database, ids: SQL) => Query<Result>,
+): Statement<{ ids: string[] }, Result> {
+  return statement((tx, { ids }) => locks(tx, someIds(ids)));
+}
+
+const FOR_CONFIRMS = {
+  hospitals: ofRequests((tx, ids) => sharedHospitalLocks(tx, listsOwning("shift_requests", ids))),
+  lists: ofRequests((tx, ids) => listLocks(tx, listsOwning("shift_requests", ids))),
+  people: ofRequests((tx, ids) =>
+    personLocks(tx, sql`array(select user_id from shift_requests where id = any(${ids}))`),
+  ),
+};
+
+/** The lists of these requests, and the people who made them. */
+export async function lockForConfirms(change: Change, ids: string[]): Promise<LockedList[]> {
+  await FOR_CONFIRMS.hospitals(change.tx, { ids });
+  const lists = await FOR_CONFIRMS.lists(change.tx, { ids });
+  await FOR_CONFIRMS.people(change.tx, { ids });
+  change.now = change.readClock();
+  return lists;
 }
 
 export async function lockManagedList(change: Act, listId: string): Promise<LockedList> {
@@ -92,12 +141,7 @@ export async function lockManagedPosting(change: Act, postingId: string): Promis
 
 /** Lets one hospital at a time book or move a person. `ids` is an SQL array. */
 export async function lockPeople({ tx }: Change, ids: SQL): Promise<void> {
-  await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(sql`users.id = any(${ids})`)
-    .orderBy(users.id)
-    .for("no key update");
+  await personLocks(tx, ids);
 }
 
 export function lockedList(lists: readonly LockedList[], listId: string): LockedList {

@@ -1,11 +1,13 @@
 /** Runs a service in one transaction with its history, notifications and deliveries. */
 
 import { CONFIRM_REFUSAL_TEXT } from "@wardwave/core";
-import { type Database, history } from "@wardwave/db";
+import type { Database } from "@wardwave/db";
+import { sql } from "drizzle-orm";
 import { invalid, Refusal } from "../../refusal";
 import type { Caller } from "../caller";
 import type { ServiceContext } from "../context";
 import { saveNotifications } from "../messages/save-notifications";
+import { statement } from "../statement";
 import type { Change } from "./change";
 import { saveListNews } from "./list-news";
 import type { News } from "./news";
@@ -34,8 +36,16 @@ export function openChange<Actor extends Caller | null>(
   };
 }
 
+const saveHistory = statement<{ entries: string }, unknown>((tx, { entries }) => {
+  const columns = sql`at, actor_id, action, summary, hospital_id, list_id, shift_id, user_id`;
+  const saved = tx.$with("saved", {}).as(sql`insert into history (${columns})
+    select ${columns} from json_populate_recordset(null::history, ${entries}::text::json) returning id`);
+  return tx.with(saved).select({ entries: sql`count(*)` }).from(sql`saved`);
+});
+
 async function saveConsequences(context: ServiceContext, change: Change): Promise<News> {
-  if (change.history.length > 0) await change.tx.insert(history).values(change.history);
+  if (change.history.length > 0)
+    await saveHistory(change.tx, { entries: JSON.stringify(change.history) });
   return {
     notifications: await saveNotifications(change, context.channels),
     lists: await saveListNews(change),

@@ -2,6 +2,7 @@
 
 import { CONFIRM_REFUSAL_TEXT, termsOf } from "@wardwave/core";
 import { shiftRequests, shifts } from "@wardwave/db";
+import type { RequestCause } from "@wardwave/schemas";
 import { eq } from "drizzle-orm";
 import { Refusal } from "../../refusal";
 import type { Change } from "../change/change";
@@ -9,6 +10,7 @@ import { settleStatuses } from "../lists/list-state";
 import { confirmed } from "../messages/shift-notices";
 import { shiftReminderAt } from "../rules/reminder-times";
 import { type ListedShift, updateShift } from "../shifts/stored-shift";
+import { statement } from "../statement";
 import { lapseRequests } from "./end-requests";
 import { hospitalsNearby, refreshHospitals } from "./nearby";
 import { type ListedRequest, noteRequest } from "./stored-request";
@@ -24,6 +26,24 @@ const WAYS = {
   assigned: { cause: "assigned", agreed: true, what: (name: string) => `Assigned ${name} to` },
   booked: { cause: "instant", agreed: true, what: () => "Booked" },
 } as const;
+
+const markConfirmed = statement<
+  { id: string; cause: RequestCause; now: string; terms?: string },
+  { nearby: string[] }[]
+>((tx, { id, cause, now, terms }) =>
+  tx
+    .update(shiftRequests)
+    .set({
+      status: "confirmed",
+      cause,
+      confirmed_at: now,
+      decided_at: now,
+      remind_at: shiftReminderAt(now),
+      agreed_terms: terms,
+    })
+    .where(eq(shiftRequests.id, id))
+    .returning({ nearby: hospitalsNearby }),
+);
 
 /** A full shift keeps no pending requests, and may be the last that its list was open for. */
 export async function settleIfFull(change: Change, { list, shift }: ListedShift): Promise<void> {
@@ -45,18 +65,8 @@ export async function book(
     throw new Refusal(refusal, CONFIRM_REFUSAL_TEXT[refusal]);
   }
 
-  const booked = await change.tx
-    .update(shiftRequests)
-    .set({
-      status: "confirmed",
-      cause,
-      confirmed_at: change.now,
-      decided_at: change.now,
-      remind_at: shiftReminderAt(change.now),
-      ...(agreed && { agreed_terms: termsOf(shift) }),
-    })
-    .where(eq(shiftRequests.id, request.id))
-    .returning({ nearby: hospitalsNearby });
+  const terms = agreed ? JSON.stringify(termsOf(shift)) : undefined;
+  const booked = await markConfirmed(change.tx, { id: request.id, cause, now: change.now, terms });
   await updateShift(change, shift, { filled: shift.filled + 1 });
 
   refreshHospitals(change, booked);

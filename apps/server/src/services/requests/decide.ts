@@ -3,11 +3,11 @@
 import { randomUUID } from "node:crypto";
 import { CONFIRM_REFUSAL_TEXT } from "@wardwave/core";
 import { shiftRequests, users, uuids } from "@wardwave/db";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { notFound, Refusal } from "../../refusal";
 import type { Act } from "../change/change";
 import { requireNotCancelled } from "../change/edits";
-import { type LockedList, listsOf, lockLists, lockPeople } from "../change/locks";
+import { lockForConfirms, lockPeople } from "../change/locks";
 import { lockWithReposts, withdrawRepostedSlot } from "../shifts/repost";
 import { eachInTurn, type Outcome } from "./batch";
 import { book } from "./book";
@@ -19,15 +19,6 @@ import {
   noteRequest,
   readRequest,
 } from "./stored-request";
-
-async function lockForConfirms(change: Act, requestIds: string[]): Promise<LockedList[]> {
-  const lists = await lockLists(change, listsOf("shift_requests", requestIds));
-  await lockPeople(
-    change,
-    sql`array(select user_id from shift_requests where id = any(${uuids(requestIds)}))`,
-  );
-  return lists;
-}
 
 export async function confirmRequest(
   change: Act,

@@ -11,6 +11,7 @@ import { type LockedList, listsOf, lockedList, lockLists } from "../change/locks
 import { shiftName } from "../messages/shift-notices";
 import { confirmRefusal, isActive } from "../rules/booking";
 import { type ListedShift, type NamedShift, namedShift } from "../shifts/stored-shift";
+import { statement } from "../statement";
 import { withReason } from "./end-requests";
 
 type RequestRow = typeof shiftRequests.$inferSelect;
@@ -21,6 +22,23 @@ export interface ListedRequest extends ListedShift {
   refusal: ConfirmRefusal | null;
 }
 
+const requestById = statement<
+  { requestId: string; now: string; untilEnd?: boolean },
+  Omit<ListedRequest, "list">[]
+>((tx, { requestId, now, untilEnd }) =>
+  tx
+    .select({
+      request: { ...getTableColumns(shiftRequests), user_name: users.name },
+      shift: namedShift,
+      refusal: confirmRefusal(now, untilEnd && "ends_at"),
+    })
+    .from(shiftRequests)
+    .innerJoin(users, eq(users.id, shiftRequests.user_id))
+    .innerJoin(shifts, eq(shifts.id, shiftRequests.shift_id))
+    .innerJoin(skills, eq(skills.id, shifts.skill_id))
+    .where(eq(shiftRequests.id, requestId)),
+);
+
 /** Only its owner and its hospital's administrators may have it. */
 export async function readRequest(
   { tx, now, actor }: Act,
@@ -28,17 +46,7 @@ export async function readRequest(
   requestId: string,
   lapsesAt?: "ends_at",
 ): Promise<ListedRequest> {
-  const rows = await tx
-    .select({
-      request: { ...getTableColumns(shiftRequests), user_name: users.name },
-      shift: namedShift,
-      refusal: confirmRefusal(now, lapsesAt),
-    })
-    .from(shiftRequests)
-    .innerJoin(users, eq(users.id, shiftRequests.user_id))
-    .innerJoin(shifts, eq(shifts.id, shiftRequests.shift_id))
-    .innerJoin(skills, eq(skills.id, shifts.skill_id))
-    .where(eq(shiftRequests.id, requestId));
+  const rows = await requestById(tx, { requestId, now, untilEnd: lapsesAt === "ends_at" });
   const row = found(rows[0], "request");
   const { user_id, hospital_id, list_id } = row.request;
   if (actor.role === "admin" ? !manages(actor, hospital_id) : user_id !== actor.id)

@@ -3,7 +3,7 @@
  * with them, so the two cannot disagree. Each names the tables that it needs in scope.
  */
 
-import type { ConfirmRefusal, RequestRefusal } from "@wardwave/schemas";
+import { type ConfirmRefusal, LIMITS, type RequestRefusal } from "@wardwave/schemas";
 import { type SQL, sql } from "drizzle-orm";
 import { isEligible, isInvited, isOpenAndAhead } from "./eligibility";
 import { isoText, type Operand } from "./sql";
@@ -11,10 +11,14 @@ import { isoText, type Operand } from "./sql";
 /** Needs `shift_requests`. */
 export const isActive = sql<boolean>`shift_requests.status in ('pending', 'confirmed')`;
 
+/** Bounds how early an overlapping shift can start, so that an index skips a person's past. */
+export const LONGEST_SHIFT = sql.raw(`interval '${LIMITS.shiftHours} hours'`);
+
 function overlapping(userId: Operand, shiftId: SQL, span: SQL): SQL {
   return sql`select booked.shift_id from shift_requests booked
     where booked.user_id = ${userId} and booked.status = 'confirmed' and booked.shift_id <> ${shiftId}
-      and tstzrange(booked.starts_at, booked.ends_at) && tstzrange(${span}.starts_at, ${span}.ends_at)`;
+      and booked.starts_at < ${span}.ends_at and booked.ends_at > ${span}.starts_at
+      and booked.starts_at > ${span}.starts_at - ${LONGEST_SHIFT}`;
 }
 
 /** The id of another confirmed shift of theirs at the same time, or null. Needs `shifts`. */

@@ -15,8 +15,8 @@ import type { ServiceContext } from "../context";
 import { isWaitingForDecision } from "../rules/booking";
 import { isGap, isPublished, unfilledSlots } from "./gaps";
 import { shiftReviewJson } from "./managed-shifts";
-import { jsonArray, jsonObject } from "./query/json";
-import { paged } from "./query/paging";
+import { type JsonText, jsonArray, jsonObject } from "./query/json";
+import { pagedText } from "./query/paging";
 import { prepared } from "./query/prepared";
 import { hospitalDate, interval, nowOf, startsBetween } from "./query/time";
 import { SOONEST_SHIFT } from "./records";
@@ -68,19 +68,19 @@ const board = prepared<BoardParams, Board>(({ hospitalIds, now, from, to }) => {
   };
 });
 
-const boardShifts = paged<BoardParams & { gapsOnly?: boolean; soonOnly?: boolean }, ShiftReview>(
-  SOONEST_SHIFT,
-  ({ hospitalIds, now, from, to, gapsOnly, soonOnly }, page) => ({
-    item: shiftReviewJson(now),
-    rows: sql`${fromShifts} ${page.where(
-      sql`hospitals.id = any(${hospitalIds})`,
-      gapsOnly && isGap(now),
-      soonOnly && startsSoon(now),
-      // The totals count a night shift that began yesterday, so their shifts must include it.
-      startsBetween(from ?? (gapsOnly ? undefined : today(now)), to),
-    )}`,
-  }),
-);
+const boardShifts = pagedText<
+  BoardParams & { gapsOnly?: boolean; soonOnly?: boolean },
+  ShiftReview
+>(SOONEST_SHIFT, ({ hospitalIds, now, from, to, gapsOnly, soonOnly }, page) => ({
+  item: shiftReviewJson(now),
+  rows: sql`${fromShifts} ${page.where(
+    sql`hospitals.id = any(${hospitalIds})`,
+    gapsOnly && isGap(now),
+    soonOnly && startsSoon(now),
+    // The totals count a night shift that began yesterday, so their shifts must include it.
+    startsBetween(from ?? (gapsOnly ? undefined : today(now)), to),
+  )}`,
+}));
 
 export async function readBoard(
   context: ServiceContext,
@@ -96,7 +96,7 @@ export function listBoardShifts(
   context: ServiceContext,
   caller: Caller,
   { hospital, only, ...query }: BoardShiftsQuery,
-): Promise<Collection<ShiftReview>> {
+): Promise<JsonText<Collection<ShiftReview>>> {
   return boardShifts(context.db, {
     ...query,
     hospitalIds: hospitalsInScope(caller, hospital),

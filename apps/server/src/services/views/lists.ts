@@ -7,11 +7,12 @@ import { type Caller, requireHospital } from "../caller";
 import type { ServiceContext } from "../context";
 import { isWaitingForDecision } from "../rules/booking";
 import { isoText } from "../rules/sql";
+import type { Placeholders } from "../statement";
 import { isGap } from "./gaps";
 import { managedShiftFields } from "./managed-shifts";
-import { type Fields, jsonArray, jsonObject } from "./query/json";
-import { paged } from "./query/paging";
-import { type Placeholders, prepared } from "./query/prepared";
+import { type Fields, type JsonText, jsonArray, jsonObject } from "./query/json";
+import { pagedText } from "./query/paging";
+import { prepared } from "./query/prepared";
 import { contains } from "./query/text";
 import { nowOf } from "./query/time";
 import { hospitalOf, listFields } from "./records";
@@ -85,7 +86,7 @@ const byId = prepared<{ id: string; now: string }, List>(({ id, now }) => ({
   rows: sql`from shift_lists where shift_lists.id = ${id}`,
 }));
 
-const newestFirst = paged<ListFilters, List>(
+const newestFirst = pagedText<ListFilters, List>(
   {
     keys: [
       [sql`shift_lists.created_at`, "timestamptz"],
@@ -114,7 +115,7 @@ export function listLists(
   context: ServiceContext,
   caller: Caller,
   { hospital, ...query }: ListsQuery,
-): Promise<Collection<List>> {
+): Promise<JsonText<Collection<List>>> {
   const hospitalIds = hospitalsInScope(caller, hospital);
   return newestFirst(context.db, { ...query, hospitalIds, now: nowOf(context) });
 }

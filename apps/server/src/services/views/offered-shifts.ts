@@ -20,8 +20,8 @@ import {
   requestRefusal,
 } from "../rules/booking";
 import { isEligible, isOpenAndAhead, maySeeShift } from "../rules/eligibility";
-import { jsonObject, storedFields } from "./query/json";
-import { paged } from "./query/paging";
+import { type JsonText, jsonObject, storedFields } from "./query/json";
+import { pagedText } from "./query/paging";
 import { prepared } from "./query/prepared";
 import { interval, nowOf, startsBetween } from "./query/time";
 import { placedShiftFields, requestFields, SOONEST_SHIFT } from "./records";
@@ -69,7 +69,7 @@ export function offeredShiftJson(userId: SQL, now: SQL): SQL<OfferedShift> {
   });
 }
 
-const openShifts = paged<Viewer & OpenShiftsQuery, OfferedShift>(
+const openShifts = pagedText<Viewer & OpenShiftsQuery, OfferedShift>(
   SOONEST_SHIFT,
   ({ userId, now, hospital, skill, posting, from, to }, page) => ({
     item: offeredShiftJson(userId, now),
@@ -98,7 +98,7 @@ export function listOpenShifts(
   context: ServiceContext,
   caller: Caller,
   query: OpenShiftsQuery,
-): Promise<Collection<OfferedShift>> {
+): Promise<JsonText<Collection<OfferedShift>>> {
   return openShifts(context.db, { ...query, userId: caller.id, now: nowOf(context) });
 }
 

@@ -11,10 +11,10 @@ import {
 import { type SQL, sql } from "drizzle-orm";
 import type { Caller } from "../caller";
 import type { ServiceContext } from "../context";
-import { isWaitingForDecision } from "../rules/booking";
+import { isWaitingForDecision, LONGEST_SHIFT } from "../rules/booking";
 import { isEligible } from "../rules/eligibility";
-import { type Fields, jsonArray, jsonObject } from "./query/json";
-import { paged } from "./query/paging";
+import { type Fields, type JsonText, jsonArray, jsonObject } from "./query/json";
+import { pagedText } from "./query/paging";
 import { prepared } from "./query/prepared";
 import { interval, nowOf } from "./query/time";
 import {
@@ -33,8 +33,10 @@ const fromTheirBookings = sql`from shift_requests booked
 
 /** In minutes, the shortest gap to a booking at any hospital, if it is too short a rest. */
 function shortRest(gap: SQL): SQL<number | null> {
+  const rest = interval(MINIMUM_REST);
   return sql`(select floor(extract(epoch from min(${gap})) / 60)::int ${fromTheirBookings}
-    and ${gap} >= ${interval(0)} and ${gap} < ${interval(MINIMUM_REST)})`;
+    and booked.starts_at between shifts.starts_at - ${LONGEST_SHIFT} - ${rest} and shifts.ends_at + ${rest}
+    and ${gap} >= ${interval(0)} and ${gap} < ${rest})`;
 }
 
 const failedChannels = jsonArray(
@@ -84,7 +86,7 @@ const byIds = prepared<{ ids: readonly string[]; now: string }, ReviewedRequest>
   }),
 );
 
-const queue = paged<{ hospitalIds: string[]; now: string }, QueuedRequest>(
+const queue = pagedText<{ hospitalIds: string[]; now: string }, QueuedRequest>(
   SOONEST_REQUEST,
   ({ hospitalIds, now }, page) => ({
     item: jsonObject<QueuedRequest>({
@@ -110,7 +112,7 @@ export function listQueue(
   context: ServiceContext,
   caller: Caller,
   { hospital, ...page }: PageQuery & { hospital?: string },
-): Promise<Collection<QueuedRequest>> {
+): Promise<JsonText<Collection<QueuedRequest>>> {
   const hospitalIds = hospitalsInScope(caller, hospital);
   return queue(context.db, { ...page, hospitalIds, now: nowOf(context) });
 }

@@ -3,6 +3,9 @@
 import { type Column, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { isoText } from "../../rules/sql";
 
+/** A `Shape`, already written out as JSON. */
+export type JsonText<Shape> = string & { readonly writes: Shape };
+
 export type Fields<Shape> = Record<keyof Shape, SQLWrapper>;
 
 /** The table's column for each of the schema's fields. */

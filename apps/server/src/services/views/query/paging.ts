@@ -1,12 +1,13 @@
 /** Keyset paging. A cursor is the sort key of a page's last row, so a deep page costs no more. */
 
-import type { Database } from "@wardwave/db";
 import { type Collection, id, type PageQuery, paragraph } from "@wardwave/schemas";
 import { and, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 import { invalid } from "../../../refusal";
 import { isoText } from "../../rules/sql";
-import { type Placeholders, prepared, type Selection } from "./prepared";
+import { type Placeholders, type Statement, statement } from "../../statement";
+import type { JsonText } from "./json";
+import type { Selection } from "./prepared";
 
 /** What a cursor may hold for each SQL type. Anything else would make the database throw. */
 const KEY_VALUES = {
@@ -62,21 +63,25 @@ function pageOf({ keys, descending }: Order, hasCursor: boolean): Page {
   };
 }
 
-export type PagedRead<Params, Item> = (
-  db: Database,
-  params: Params & PageQuery,
-) => Promise<Collection<Item>>;
+export type PagedRead<Params, Item> = Statement<Params & PageQuery, Collection<Item>>;
 
-export function paged<Params extends object, Item>(
+type PageSelector<Params, Item> = (given: Placeholders<Params>, page: Page) => Selection<Item>;
+
+/** For a page that goes straight into a reply, which spares parsing it and writing it again. */
+export function pagedText<Params extends object, Item>(
   order: Order,
-  select: (given: Placeholders<Params>, page: Page) => Selection<Item>,
-): PagedRead<Params, Item> {
+  select: PageSelector<Params, Item>,
+): Statement<Params & PageQuery, JsonText<Collection<Item>>> {
   const key = commas(
     order.keys.map(([value, type]) => (type === "timestamptz" ? isoText(value) : value)),
   );
-  const read = prepared<Params & PageQuery, [Item, ...unknown[]]>((given) => {
+  const read = statement<Params & PageQuery, { item: string; key: string }[]>((db, given) => {
     const { item, rows } = select(given, pageOf(order, "cursor" in given));
-    return { item: sql`json_build_array(${item}, ${key})`, rows };
+    return db
+      .select({ item: sql<string>`item`, key: sql<string>`key` })
+      .from(
+        sql`(select ${item}::text as item, json_build_array(${key})::text as key ${rows}) page`,
+      );
   });
 
   return async (db, params) => {
@@ -85,10 +90,19 @@ export function paged<Params extends object, Item>(
       ...params,
       ...Object.fromEntries(after.map((value, index) => [`after${index}`, value])),
     });
+    const items = rows.slice(0, params.limit).map((row) => row.item);
     const last = rows.length > params.limit ? rows[params.limit - 1] : undefined;
-    return {
-      items: rows.slice(0, params.limit).map(([item]) => item),
-      next: last ? Buffer.from(JSON.stringify(last.slice(1))).toString("base64url") : null,
-    };
+    const next = last ? Buffer.from(last.key).toString("base64url") : null;
+    return `{"items":[${items.join()}],"next":${JSON.stringify(next)}}` as JsonText<
+      Collection<Item>
+    >;
   };
+}
+
+export function paged<Params extends object, Item>(
+  order: Order,
+  select: PageSelector<Params, Item>,
+): PagedRead<Params, Item> {
+  const read = pagedText(order, select);
+  return async (db, params) => JSON.parse(await read(db, params));
 }

@@ -1,10 +1,7 @@
-/** Reads that are built once in each process, and parsed and planned once on each connection. */
+/** A prepared read of one value from each row. */
 
-import type { Database } from "@wardwave/db";
 import { type SQL, sql } from "drizzle-orm";
-
-/** A placeholder for each parameter that was given. */
-export type Placeholders<Params> = { [Name in keyof Params]: SQL };
+import { type Placeholders, type Statement, statement } from "../../statement";
 
 export interface Selection<Item> {
   item: SQL<Item>;
@@ -12,43 +9,16 @@ export interface Selection<Item> {
   rows: SQL;
 }
 
-export type Read<Params, Item> = (db: Database, params: Params) => Promise<Item[]>;
+export type Read<Params, Item> = Statement<Params, Item[]>;
 
-interface Statement<Item> {
-  execute(values: Record<string, unknown>): Promise<{ item: Item }[]>;
-}
-
-let reads = 0;
-
-/**
- * Each combination of optional parameters gets a statement, and so a plan, of its own. A parameter
- * that is undefined or false counts as left out.
- */
 export function prepared<Params extends object, Item>(
   select: (given: Placeholders<Params>) => Selection<Item>,
 ): Read<Params, Item> {
-  const prefix = `read_${++reads}`;
-  const variants = new Map<string, { name: string; on: WeakMap<Database, Statement<Item>> }>();
-
-  function prepare(db: Database, name: string, given: string[]): Statement<Item> {
-    const placeholders = given.map((param) => [param, sql`${sql.placeholder(param)}`]);
-    const { item, rows } = select(Object.fromEntries(placeholders));
+  const read = statement<Params, { item: Item }[]>((db, given) => {
+    const { item, rows } = select(given);
     return db
       .select({ item: sql<Item>`item` })
-      .from(sql`(select ${item} as item ${rows}) selection`)
-      .prepare(name);
-  }
-
-  return async (db, params) => {
-    const values = params as Record<string, unknown>;
-    const given = Object.keys(values)
-      .filter((param) => values[param] !== undefined && values[param] !== false)
-      .sort();
-    const key = given.join();
-    const variant = variants.get(key) ?? { name: `${prefix}_${variants.size}`, on: new WeakMap() };
-    variants.set(key, variant);
-    const statement: Statement<Item> = variant.on.get(db) ?? prepare(db, variant.name, given);
-    variant.on.set(db, statement);
-    return (await statement.execute(values)).map((row) => row.item);
-  };
+      .from(sql`(select ${item} as item ${rows}) selection`);
+  });
+  return async (db, params) => (await read(db, params)).map((row) => row.item);
 }
