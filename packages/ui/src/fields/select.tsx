@@ -79,7 +79,7 @@ function Picker({
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         disableBorderRadius={false}
-        closeOnBackPressed
+        closeOnBackPressed={Platform.OS === "android"}
         zIndex={0}
         maxHeight={TARGET * 5.5}
         searchable={options.length >= SEARCH_FROM}
