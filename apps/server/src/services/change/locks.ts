@@ -122,19 +122,28 @@ export async function lockManagedList(change: Act, listId: string): Promise<Lock
   return list;
 }
 
-/** The actor's own lists in a posting. The others stay out of sight. */
-export async function lockManagedPosting(change: Act, postingId: string): Promise<LockedList[]> {
+/**
+ * The actor's own lists in a posting. The others stay out of sight. Hospitals that are `joining` it
+ * are locked with the rest, since locking them later would be out of order.
+ */
+export async function lockManagedPosting(
+  change: Act,
+  postingId: string,
+  joining: string[] = [],
+): Promise<LockedList[]> {
   const [posting] = await change.tx
     .select()
     .from(postings)
     .where(eq(postings.id, postingId))
     .for("no key update");
   found(posting, "list");
-  const lists = await lockLists(
-    change,
-    sql`shift_lists.posting_id = ${postingId}
-      and shift_lists.hospital_id = any(${uuids(change.actor.hospitalIds)})`,
-  );
+  const own = sql`shift_lists.posting_id = ${postingId}
+    and shift_lists.hospital_id = any(${uuids(change.actor.hospitalIds)})`;
+  if (joining.length > 0) {
+    const all = sql`select hospital_id from shift_lists where ${own} union select unnest(${uuids(joining)})`;
+    await lockHospitals(change, all, "shared");
+  }
+  const lists = await lockLists(change, own);
   if (lists.length === 0) throw notAllowed();
   return lists;
 }

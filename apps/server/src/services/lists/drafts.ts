@@ -100,8 +100,13 @@ export function createList(
   );
 }
 
-async function lockDraft(change: Act, postingId: string): Promise<LockedList[]> {
-  const lists = await lockManagedPosting(change, postingId);
+async function lockDraft(
+  change: Act,
+  postingId: string,
+  sections: Section[] = [],
+): Promise<LockedList[]> {
+  const joining = sections.map(({ hospital_id }) => hospital_id);
+  const lists = await lockManagedPosting(change, postingId, joining);
   if (lists.some((list) => list.status !== "draft")) {
     throw new Refusal("not_open", "This list is no longer a draft.");
   }
@@ -143,7 +148,7 @@ export async function saveDraft(
 ): Promise<void> {
   const { tx, actor } = change;
   const { title, deadline, instant_booking, versions } = draft;
-  const lists = await lockDraft(change, postingId);
+  const lists = await lockDraft(change, postingId, draft.lists);
   await requireUsable(change, draft.lists, inPosting);
   const stored = await readShifts(change, lists, sql`shifts.status <> 'cancelled'`);
 
