@@ -125,6 +125,7 @@ describe.runIf(hasPostgres)("three processes on one PostgreSQL", () => {
     for (let round = 0; round < rounds; round++) {
       const region = await createRegion(fleet);
       const replies = await sendMixedCalls(fleet, region, callsEach, seed + round);
+      expect(fleet.errorsLogged()).toEqual([]);
       expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
       for (const { outcome } of replies) outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
 
@@ -142,7 +143,9 @@ describe.runIf(hasPostgres)("three processes on one PostgreSQL", () => {
       }
     }
     expect(outcomes.ok).toBeGreaterThan((rounds * callsEach) / 3);
-    expect(fleet.errorsLogged()).toEqual([]);
+    // A deadlock is retried, so only PostgreSQL's own count shows locks taken out of order.
+    const deadlocked = sql`datname = current_database() and deadlocks > 0`;
+    expect(await fleet.db.$count(sql`pg_stat_database`, deadlocked), "deadlocks").toBe(0);
     if (isLong) console.info({ outcomes, emails: fleet.inbox.mails.length });
   });
 });

@@ -7,7 +7,12 @@ import { byId, has, where } from "../model/state";
 
 const is = (wanted: string) => (row) => row.status === wanted;
 const stands = ({ status }) => status !== "cancelled";
-const canPublish = ({ status }) => status === "draft" || status === "preferred";
+const isFreshDraft = (state, now) => (list) =>
+  list.status === "draft" &&
+  list.deadline > now &&
+  where(state.shifts, { list_id: list.id }).every(
+    (shift) => stands(shift) && shift.starts_at > now,
+  );
 
 function managePosting({ state, one, managerOf }, suits) {
   const list = one(state.lists, suits);
@@ -44,12 +49,12 @@ const LISTS = {
     body: { ...choose.heading(), lists: choose.sections() },
   }),
   deleteDraft: (choose) => managePosting(choose, is("draft")),
-  publishList({ state, one, manage, plan, versionOf }) {
-    const list = one(state.lists, canPublish);
+  publishList({ state, now, one, manage, plan, versionOf }) {
+    const list = one(state.lists, one([is("preferred"), isFreshDraft(state, now)]));
     return { ...manage(list), body: { ...plan(list), version: versionOf(list) } };
   },
-  publishPosting({ state, chief, one, plan }) {
-    const { posting_id } = one(state.lists, canPublish);
+  publishPosting({ state, now, chief, one, plan }) {
+    const { posting_id } = one(state.lists, isFreshDraft(state, now));
     const lists = where(state.lists, { posting_id }).map((list) => ({
       id: list.id,
       ...plan(list),

@@ -40,7 +40,7 @@ export async function sendMixedCalls({ db, urls }, region, total: number, seed: 
     while (sent < total) {
       const { name, taps, ...plan } = upcoming.next().value;
       const call = randomCall(name, { region, state, now: Date.now(), ...plan });
-      const length = call ? Math.min(taps, total - sent) : 0;
+      const length = Math.min(taps, total - sent);
       await Promise.all(Array.from({ length }, () => tap(call)));
     }
   }
