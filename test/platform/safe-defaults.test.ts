@@ -1,5 +1,6 @@
 /** Headers, forwarded addresses, the rate of calls, and what the log may hold. */
 
+import { fileURLToPath } from "node:url";
 import { MINUTE } from "@wardwave/core";
 import { createLog, readSettings } from "@wardwave/server";
 import { sql } from "drizzle-orm";
@@ -14,6 +15,7 @@ const server = sharedStandIn({
   senders: {
     sms: { send: async (_, title, body) => ({ ok: false, error: `No: ${title} ${body}` }) },
   },
+  webRoot: fileURLToPath(new URL("../fixtures/web", import.meta.url)),
 });
 beforeEach(() => server.advance(MINUTE));
 
@@ -36,8 +38,12 @@ async function statusesFrom(url, path, addresses) {
 
 test("every reply has the security headers, and no other site may read it", async () => {
   const url = await serverWith({ PUBLIC_URL: "https://cover.example.org" });
-  for (const path of ["/health", "/me", "/app/"]) {
-    const { headers } = await fetch(url + path, { headers: { Origin: "https://other.example" } });
+  const statuses = { "/health": 200, "/me": 401, "/app/lists": 200, "/app/index.html": 200 };
+  for (const [path, expected] of Object.entries(statuses)) {
+    const { status, headers } = await fetch(url + path, {
+      headers: { Origin: "https://other.example" },
+    });
+    expect(status, path).toBe(expected);
     expect(Object.fromEntries(headers)).toMatchObject({
       "x-content-type-options": "nosniff",
       "x-frame-options": "DENY",

@@ -93,10 +93,10 @@ test("a NUL, lone surrogate, extreme date or value past a limit is too", { timeo
 );
 
 test("so is a bad or repeated query parameter", () =>
-  // A URL cannot carry half of a surrogate pair.
+  // A blank filter is no filter, and a URL cannot carry half of a surrogate pair.
   expectRefused(
     inQueries((field) => [
-      ...field.outOfBounds.filter((value) => `${value}`.isWellFormed()),
+      ...field.outOfBounds.filter((value) => value !== "" && `${value}`.isWellFormed()),
       [1, 2],
     ]),
   ));
