@@ -1,7 +1,7 @@
 /** Picks the light or dark tokens, and dresses Paper in them. */
 
 import { useColorScheme, useWindowDimensions } from "react-native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 import { type Colors, DARK, FONT, LIGHT, type Tone, WIDE_FROM } from "./tokens";
 
 /** A colour that text or an icon can take. */
@@ -24,12 +24,14 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
 }
 
-function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
+// Both grow from the default, since importing Paper's dark theme would bundle all of Paper.
+function paperTheme(colors: Colors): MD3Theme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: colors === DARK,
     fonts: configureFonts({ config: { fontFamily: FONT.text } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.background,
@@ -44,8 +46,8 @@ function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
   };
 }
 
-const PAPER_LIGHT = paperTheme(MD3LightTheme, LIGHT);
-const PAPER_DARK = paperTheme(MD3DarkTheme, DARK);
+const PAPER_LIGHT = paperTheme(LIGHT);
+const PAPER_DARK = paperTheme(DARK);
 
 export function usePaperTheme(): MD3Theme {
   return useColors() === DARK ? PAPER_DARK : PAPER_LIGHT;
