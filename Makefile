@@ -1,9 +1,9 @@
 # Each task installs what it needs first.
 
-.PHONY: help demo dev build package test bench lint format typecheck migration ci
+.PHONY: help demo dev build package test bench screenshots lint format typecheck migration ci
 
 help: ## List the tasks
-	@sed -nE 's/^([a-z]+):.*## /\1:/p' Makefile | while IFS=: read -r task about; do printf '  %-10s %s\n' "$$task" "$$about"; done
+	@sed -nE 's/^([a-z]+):.*## /\1:/p' Makefile | while IFS=: read -r task about; do printf '  %-12s %s\n' "$$task" "$$about"; done
 
 demo: ## Run the whole product with a sample region and a mailbox page
 	npm run demo
@@ -22,6 +22,9 @@ test: ## Run every test
 
 bench: ## Run the benchmarks
 	npm run bench
+
+screenshots: ## Take the README's pictures again
+	npm run screenshots
 
 lint: ## Check style and the direction of imports
 	npm run lint

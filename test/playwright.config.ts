@@ -1,7 +1,7 @@
 /** The browser tests. They need the web app to have been built. */
 
 import { defineConfig } from "@playwright/test";
-import { findChromium } from "./support/chromium";
+import { LAUNCH_OPTIONS } from "./support/device";
 
 export default defineConfig({
   testDir: "e2e",
@@ -11,8 +11,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   use: {
     actionTimeout: 20_000,
-    locale: "en-GB",
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] },
+    launchOptions: LAUNCH_OPTIONS,
   },
 });

@@ -5,10 +5,9 @@ import { join } from "node:path";
 import { LIST_STATUSES, REQUEST_STATUSES } from "@wardwave/schemas";
 import { readSettings } from "@wardwave/server";
 import { clientFor } from "@wardwave/test/support/builders";
-import { eventually } from "@wardwave/test/support/eventually";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { type Demo, startDemo } from "./demo";
-import type { Letter } from "./mailbox/letters";
+import { askForCode, signIn } from "./mailbox/sign-in";
 import { LOGINS } from "./region/people";
 
 let folder: string;
@@ -24,21 +23,12 @@ afterAll(async () => {
   await rm(folder, { recursive: true });
 });
 
-async function askForCode(email: string): Promise<Letter> {
-  await clientFor(demo.url).requestCode({ body: { email } });
-  return eventually("a code in the mailbox", async () => {
-    const letters: Letter[] = await (await fetch(`${demo.mailboxUrl}/messages`)).json();
-    return letters.find((letter) => letter.email === email && !letter.path);
-  });
-}
-
 test("each test login signs in with a code from the mailbox, to work in every state", async () => {
   const [administrator, professional] = await Promise.all(
     LOGINS.map(async ({ email, name }) => {
-      const code = (await askForCode(email)).title.slice(0, 6);
-      const { token, user } = await clientFor(demo.url).signIn({ body: { email, code } });
-      expect(user.name).toBe(name);
-      return clientFor(demo.url, token);
+      const api = clientFor(demo.url, (await signIn(demo, email)).token);
+      expect((await api.getMe()).name).toBe(name);
+      return api;
     }),
   );
 
@@ -64,7 +54,7 @@ test("the mailbox's switch makes a sender fail", async () => {
     headers: { "Content-Type": "application/json" },
     body: JSON.stringify({ channel: "email", failing: true }),
   });
-  expect((await askForCode("newcomer@example.org")).failed).toBe(true);
+  expect((await askForCode(demo, "newcomer@example.org")).failed).toBe(true);
 });
 
 test("the mailbox answers only to a loopback name", async () => {

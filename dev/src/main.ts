@@ -1,18 +1,14 @@
 /** `npm run demo`. With `--fresh` it starts the sample region again; `--web` names a web export. */
 
 import { resolve } from "node:path";
-import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
 import { APP_BASE_PATH, countdownLabel, HOUR, millis } from "@wardwave/core";
 import { readSettings } from "@wardwave/server";
 import { startDemo } from "./demo";
+import { inRepository } from "./in-repository";
 
 /** Retries are quick, so that a failing sender can be watched to the end. */
 const DEFAULTS = { LOG_LEVEL: "error", DEFAULT_COUNTRY: "GB", RETRY_BASE_MS: "1000" };
-
-function inRepository(path: string): string {
-  return fileURLToPath(new URL(`../../${path}`, import.meta.url));
-}
 
 try {
   const { values } = parseArgs({

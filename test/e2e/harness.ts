@@ -5,35 +5,20 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { type BrowserContext, test as base, expect, type Page } from "@playwright/test";
 import { APP_BASE_PATH } from "@wardwave/core";
 import { type StandIn, startStandIn } from "../stand-in";
-import type { Actor } from "../support/builders";
+import { type DeviceOptions, openDevice, type Session } from "../support/device";
 
 export { expect };
 
 const WEB_ROOT = fileURLToPath(new URL("../../apps/mobile/dist", import.meta.url));
 
-export const SIZES = {
-  small: { width: 320, height: 640 },
-  phone: { width: 390, height: 844 },
-  desk: { width: 1280, height: 800 },
-};
-
 /** Chromium logs each refused call and dropped connection, which tests bring about on purpose. */
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
 
-export interface OpenOptions {
-  size?: keyof typeof SIZES;
-  theme?: "light" | "dark";
-  timezone?: string;
-  userAgent?: string;
-  /** A server other than the stand-in. */
-  origin?: string;
-}
-
-/** Opens a path of the app on a device of its own, signed in unless `actor` is null. */
+/** Opens a path of the app on a device of its own. Its `origin` is the stand-in's by default. */
 export type Open = (
-  actor: Pick<Actor, "id" | "token"> | null,
+  session: Session | null,
   path?: string,
-  options?: OpenOptions,
+  options?: Partial<DeviceOptions>,
 ) => Promise<Page>;
 
 export const test = base.extend<{ open: Open }, { standIn: StandIn }>({
@@ -51,19 +36,8 @@ export const test = base.extend<{ open: Open }, { standIn: StandIn }>({
     const devices: BrowserContext[] = [];
     const errors: string[] = [];
 
-    await use(async (actor, path = "/", options = {}) => {
-      const { size = "phone", timezone = "Europe/London", origin = standIn.url } = options;
-      const state = { token: actor?.token ?? null, userId: actor?.id ?? null };
-      const session = { name: "wardwave.session", value: JSON.stringify({ state, version: 0 }) };
-      const device = await browser.newContext({
-        baseURL: origin,
-        viewport: SIZES[size],
-        colorScheme: options.theme,
-        timezoneId: timezone,
-        userAgent: options.userAgent,
-        reducedMotion: "reduce",
-        storageState: { cookies: [], origins: [{ origin, localStorage: [session] }] },
-      });
+    await use(async (session, path = "/", options = {}) => {
+      const device = await openDevice(browser, session, { origin: standIn.url, ...options });
       devices.push(device);
       device.on("weberror", (thrown) => errors.push(String(thrown.error().stack)));
       device.on("console", (message) => {
