@@ -89,7 +89,8 @@ function Picker({
         searchTextInputProps={{ "aria-label": `Search ${frame.label}`, autoCorrect: false }}
         translation={{ NOTHING_TO_SHOW: "Nothing to choose from" }}
         props={{
-          role: "button",
+          // On a phone, the picker's touchable ignores `role`.
+          accessibilityRole: "button",
           "aria-label": `${frame.label}: ${chosen || placeholder}`,
           "aria-expanded": open,
         }}
