@@ -42,6 +42,7 @@ async function shoot(browser: Browser, demo: Demo, { who, taps, ...look }: Shot)
   const page = await device.newPage();
   await page.goto("/");
   for (const name of taps ?? []) await page.getByRole("button", { name }).first().click();
+  await page.mouse.wheel(0, -10_000);
   await page.mouse.move(0, 0);
   await settled(page);
   return page.screenshot().finally(() => device.close());

@@ -41,7 +41,7 @@ function ChoiceRow({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(kind === "radio" || !value)}
-      style={[styles.row, bare && styles.bare, disabled && styles.faded]}
+      style={[styles.row, bare && styles.bare, disabled && (bare ? styles.faint : styles.faded)]}
     >
       {mark && <Icon name={mark} size={24} color={value ? "primary" : "muted"} />}
       {!bare && (
@@ -91,5 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   bare: { width: TARGET, justifyContent: "center" },
+  // With no words beside it, only its paleness says that it is off limits.
+  faint: { opacity: 0.25 },
   faded: { opacity: 0.6 },
 });

@@ -92,14 +92,14 @@ function usePlacement(anchor: LayoutRectangle | undefined): ViewStyle {
 }
 
 function Popover({ label, items, beside, onClose }: PopoverProps): ReactNode {
-  const { background, hairline } = useColors();
+  const { raised, outline } = useColors();
   const placement = usePlacement(beside);
   return (
     <Overlay label={label} onDismiss={onClose}>
       <Scrim clear onPress={onClose} />
       <ScrollView
         role="menu"
-        style={[styles.menu, placement, { backgroundColor: background, borderColor: hairline }]}
+        style={[styles.menu, placement, { backgroundColor: raised, borderColor: outline }]}
       >
         {items.map((item) => item && <ItemRow key={item.label} item={item} onClose={onClose} />)}
       </ScrollView>

@@ -68,7 +68,9 @@ export function EditorFooter(props: EditorFooterProps): ReactNode {
   if (rival || (ended && !ended.here)) return saving;
 
   const empty = shiftsOfDraft(draft).length === 0;
-  const blocked = offline ?? (empty ? "Add a shift to publish" : null);
+  const firstStep =
+    draft.sections.length > 0 ? "Add a shift to publish" : "Choose a hospital, then add its shifts";
+  const blocked = offline ?? (empty ? firstStep : null);
   const Bar = wide ? Row : Column;
   return (
     <Column>

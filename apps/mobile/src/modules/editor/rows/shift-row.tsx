@@ -38,17 +38,17 @@ export const ShiftRow = memo(function ShiftRow({
         onPress={() => onOpen({ kind: "shift", hospital, shift, problem })}
         style={styles.main}
       >
-        <Row>
-          <Column grow gap="none" style={wide && styles.oneLine}>
-            <Text variant="monoStrong" style={wide && styles.timesColumn}>
-              {times}
-            </Text>
-            <Text grow={wide} variant="small" color="muted">
+        <Column gap="none" style={wide && styles.oneLine}>
+          <Text variant="monoStrong" style={wide && styles.timesColumn}>
+            {times}
+          </Text>
+          <Row grow={wide}>
+            <Text grow variant="small" color="muted">
               {work}
             </Text>
-          </Column>
-          <Tag label={counted(shift.slots, "slot")} />
-        </Row>
+            <Tag label={counted(shift.slots, "slot")} />
+          </Row>
+        </Column>
         {note ? (
           <Row>
             <Tag tone={problem ? "urgent" : "caution"} label={note} />
