@@ -139,7 +139,7 @@ test("at a desk, a list is written from the keyboard, and warns if nobody could 
   await expect(field(page, "Date")).toHaveValue("2032-07-08");
   await expect(field(page, "Date")).toBeFocused();
   await keyboard.press("Enter");
-  await expect(page.getByText("2 shifts · 2 slots")).toBeVisible();
+  await expect(page.getByText("2 shifts · 2 slots", { exact: true })).toBeVisible();
   await expectAccessible(page);
 
   await press(button(page, "Publish"));

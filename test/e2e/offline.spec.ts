@@ -21,8 +21,8 @@ test("10. Offline", async ({ standIn, open }) => {
   await button(page, /Day surgery/).click();
   await expect(page.getByText("Bring your own lanyard")).toBeVisible();
   await expect(button(page, "Request shift")).toBeDisabled();
-  // Once in the banner, and once under the button.
-  await expect(page.getByText(SENTENCES.offline).filter({ visible: true })).toHaveCount(2);
+  // The banner, the pass action and the request button each show it.
+  await expect(page.getByText(SENTENCES.offline).filter({ visible: true })).toHaveCount(3);
   await expectAccessible(page);
 
   await site.publish({ shifts: [{ ward: "Posted meanwhile" }] });

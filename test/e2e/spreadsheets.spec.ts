@@ -29,7 +29,7 @@ test("a workbook fills the editor at three hospitals", async ({ region, open }) 
   await expect(page.getByText("Sat 27 Mar 2032 · 20:00–08:00 +1")).toBeVisible();
   await expectAccessible(page);
   await button(page, "Add 4 shifts").click();
-  await expect(page.getByText("4 shifts · 7 slots · 3 hospitals · ")).toBeVisible();
+  await expect(page.getByText("4 shifts · 7 slots · 3 hospitals", { exact: true })).toBeVisible();
 });
 
 test("bad rows are matched, fixed or left out, and none is dropped unasked", async ({
@@ -54,7 +54,7 @@ test("bad rows are matched, fixed or left out, and none is dropped unasked", asy
   await button(page, "Add 4 shifts").click();
   await expect(page.getByText("Row 5 could not be read, and will not be added.")).toBeVisible();
   await button(page, "Add the other 4 shifts").click();
-  await expect(page.getByText("4 shifts · 27 slots · 2 hospitals · ")).toBeVisible();
+  await expect(page.getByText("4 shifts · 27 slots · 2 hospitals", { exact: true })).toBeVisible();
 });
 
 test("dates that read two ways show both readings and ask", async ({ region, open }) => {
