@@ -1,13 +1,12 @@
 /** The root. The splash screen stays until the fonts and the stored session have loaded. */
 
-import { ToastHost, useColors, usePaperTheme } from "@wardwave/ui";
+import { ThemeProvider, ToastHost, useColors } from "@wardwave/ui";
 import { loadAsync } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { ThemeProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { enableScreens } from "react-native-screens";
 import { CrashBoundary } from "./components/crash-boundary";
@@ -23,9 +22,22 @@ void preventAutoHideAsync();
 if (Platform.OS === "web") enableScreens();
 watchConnectivity();
 
-export function App(): ReactNode {
+function RootView(): ReactNode {
   const { background } = useColors();
-  const theme = usePaperTheme();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <CrashBoundary>
+          <Entrance />
+        </CrashBoundary>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function App(): ReactNode {
   const [ready, setReady] = useState(false);
 
   useEffect(runClock, []);
@@ -40,16 +52,8 @@ export function App(): ReactNode {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
-      <SafeAreaProvider>
-        <ThemeProvider theme={theme}>
-          <StatusBar style="auto" />
-          <CrashBoundary>
-            <Entrance />
-          </CrashBoundary>
-          <ToastHost />
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider>
+      <RootView />
+    </ThemeProvider>
   );
 }

@@ -78,7 +78,7 @@ export const LIGHT: Colors = {
   danger: "#7A0C1A",
   scrim: "rgba(15, 20, 18, 0.4)",
   tones: {
-    neutral: { fill: "#F7F8F6", text: "#0F1412" },
+    neutral: { fill: "#ECEFEC", text: "#0F1412" },
     good: { fill: "#E4EDE9", text: "#0D2417" },
     changed: { fill: "#F3EAD6", text: "#553E15" },
     caution: { fill: "#FBE9C7", text: "#7A4F0A" },
@@ -101,7 +101,7 @@ export const DARK: Colors = {
   danger: "#F7B8C0",
   scrim: "rgba(0, 0, 0, 0.65)",
   tones: {
-    neutral: { fill: "#151B18", text: "#E8ECE9" },
+    neutral: { fill: "#202823", text: "#E8ECE9" },
     good: { fill: "#1B3328", text: "#CFE8DA" },
     changed: { fill: "#3A2E14", text: "#F0D9A8" },
     caution: { fill: "#3D2C0C", text: "#F5CF8A" },

@@ -19,6 +19,7 @@ export interface FieldProps extends FieldNoteProps {
 
 const INSET = 12;
 const LABEL_TOP = 7;
+const FOCUS_RING_WIDTH = 2;
 
 /** The style of the control inside a FieldFrame. It fills the outline, so all of that is a target. */
 export function useFieldStyle(error: string | undefined, active = false): TextStyle {
@@ -55,13 +56,23 @@ export function FieldNote({ error, hint }: FieldNoteProps): ReactNode {
 export interface FieldFrameProps extends FieldProps {
   /** The control, which must carry the label for screen readers. */
   children: ReactNode;
+  /** Makes the label's background opaque, because multiline text scrolls behind it. */
+  multiline?: boolean;
 }
 
-export function FieldFrame({ label, error, hint, grow, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  grow,
+  multiline,
+  children,
+}: FieldFrameProps): ReactNode {
+  const { background } = useColors();
   return (
     <Column gap="xs" style={grow && styles.grow}>
       {children}
-      <View aria-hidden style={styles.label}>
+      <View aria-hidden style={[styles.label, multiline && { backgroundColor: background }]}>
         <Text variant="caption" color={error ? "danger" : "muted"} numberOfLines={1}>
           {label}
         </Text>
@@ -75,7 +86,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1, alignSelf: "flex-start" },
   label: {
     position: "absolute",
-    top: LABEL_TOP,
+    top: FOCUS_RING_WIDTH,
+    paddingTop: LABEL_TOP - FOCUS_RING_WIDTH,
     left: INSET + 1,
     right: INSET,
     zIndex: 1,

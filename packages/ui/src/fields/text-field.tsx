@@ -26,7 +26,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const field = useFieldStyle(error, focused);
   return (
-    <FieldFrame label={label} error={error} hint={hint} grow={grow}>
+    <FieldFrame label={label} error={error} hint={hint} grow={grow} multiline={rest.multiline}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

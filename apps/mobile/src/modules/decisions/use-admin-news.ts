@@ -1,12 +1,13 @@
 /** Keeps an administrator's screens current: a live event refetches what it may have changed. */
 
 import type { Query } from "@tanstack/react-query";
-import { SECOND } from "@wardwave/core";
 import type { Posting, ShiftReview } from "@wardwave/schemas";
 import { useState } from "react";
 import { renew } from "../../data/cache";
 import { useLiveEvent } from "../../data/live";
 import { COVER_READS } from "./cover-reads";
+
+const MIN_BATCH_INTERVAL_MS = 100;
 
 /** News is the id of a list, or one of these topics, which name none. */
 const TOPIC_READS: Record<string, readonly unknown[]> = {
@@ -36,23 +37,23 @@ function isAffected(query: Query, news: string): boolean {
   return topic !== undefined || (listIdsOf(query)?.includes(news) ?? true);
 }
 
-/** The first event refetches at once. A burst is gathered into rounds that never overtake each other. */
-function createRefetcher(): (news: string) => Promise<void> {
-  let waiting = new Set<string>();
-  let running = false;
-  return async (news) => {
-    waiting.add(news);
-    if (running) return;
-    running = true;
-    while (waiting.size > 0) {
-      const round = [...waiting];
-      waiting = new Set();
+/** The first event refetches immediately. Later events are batched, and batches run in sequence. */
+function createRefetcher(): (listIdOrTopic: string) => Promise<void> {
+  const pendingKeys = new Set<string>();
+  let isRunning = false;
+  return async (listIdOrTopic) => {
+    pendingKeys.add(listIdOrTopic);
+    if (isRunning) return;
+    isRunning = true;
+    while (pendingKeys.size > 0) {
+      const batch = [...pendingKeys];
+      pendingKeys.clear();
       await Promise.all([
-        renew({ predicate: (query) => round.some((each) => isAffected(query, each)) }),
-        new Promise((resolve) => setTimeout(resolve, SECOND)),
+        renew({ predicate: (query) => batch.some((key) => isAffected(query, key)) }),
+        new Promise((resolve) => setTimeout(resolve, MIN_BATCH_INTERVAL_MS)),
       ]);
     }
-    running = false;
+    isRunning = false;
   };
 }
 

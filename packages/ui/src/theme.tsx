@@ -1,14 +1,22 @@
-/** Picks the light or dark tokens, and dresses Paper in them. */
+/** Provides the light or dark tokens to Wardwave's components and to React Native Paper. */
 
+import { createContext, type PropsWithChildren, type ReactNode, use } from "react";
 import { useColorScheme, useWindowDimensions } from "react-native";
-import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
+import {
+  configureFonts,
+  DefaultTheme,
+  type MD3Theme,
+  ThemeProvider as PaperThemeProvider,
+} from "react-native-paper";
 import { type Colors, DARK, FONT, LIGHT, type Tone, WIDE_FROM } from "./tokens";
 
 /** A colour that text or an icon can take. */
 export type Ink = "text" | "muted" | "primary" | "onPrimary" | "danger" | Tone;
 
+const ColorsContext = createContext<Colors>(LIGHT);
+
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? DARK : LIGHT;
+  return use(ColorsContext);
 }
 
 function isTone(ink: Ink): ink is Tone {
@@ -51,4 +59,14 @@ const PAPER_DARK = paperTheme(DARK);
 
 export function usePaperTheme(): MD3Theme {
   return useColors() === DARK ? PAPER_DARK : PAPER_LIGHT;
+}
+
+/** The app's only subscriber to the system colour scheme. */
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const isDark = useColorScheme() === "dark";
+  return (
+    <ColorsContext value={isDark ? DARK : LIGHT}>
+      <PaperThemeProvider theme={isDark ? PAPER_DARK : PAPER_LIGHT}>{children}</PaperThemeProvider>
+    </ColorsContext>
+  );
 }
