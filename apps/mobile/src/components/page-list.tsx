@@ -9,6 +9,7 @@ import {
 import { LoadingState, SPACE } from "@wardwave/ui";
 import { type ReactNode, type Ref, use, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
+import { ListActivity } from "../platform/list-activity";
 import { PageBand, useManualRefresh } from "./page-layout";
 import { QueryState, type Read } from "./query-state";
 
@@ -37,25 +38,27 @@ export function PageList<Item>({
   );
 
   return (
-    <FlashList
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_ANCHOR}
-      renderItem={renderRow}
-      onEndReached={query?.loadMore}
-      onEndReachedThreshold={1}
-      ListHeaderComponentStyle={[band, styles.row]}
-      ListFooterComponentStyle={band}
-      ListEmptyComponent={
-        <View style={band}>
-          {query ? <QueryState query={query}>{() => empty}</QueryState> : empty}
-        </View>
-      }
-      ListFooterComponent={query?.isFetchingNextPage ? LoadingState : null}
-      contentContainerStyle={styles.content}
-      {...(query && manual)}
-      {...rest}
-    />
+    <ListActivity>
+      <FlashList
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHOR}
+        renderItem={renderRow}
+        onEndReached={query?.loadMore}
+        onEndReachedThreshold={1}
+        ListHeaderComponentStyle={[band, styles.row]}
+        ListFooterComponentStyle={band}
+        ListEmptyComponent={
+          <View style={band}>
+            {query ? <QueryState query={query}>{() => empty}</QueryState> : empty}
+          </View>
+        }
+        ListFooterComponent={query?.isFetchingNextPage ? LoadingState : null}
+        contentContainerStyle={styles.content}
+        {...(query && manual)}
+        {...rest}
+      />
+    </ListActivity>
   );
 }
 

@@ -94,8 +94,16 @@ function PlainShiftRow({
   );
 }
 
-/** Compared by value, since a refetch that adds one row gives every later row a new object. */
-export const ShiftRow = memo(PlainShiftRow, (last, next) => replaceEqualDeep(last, next) === last);
+/**
+ * Compares by value, because a refetch that inserts a row gives every later row a new object.
+ * Ignores `list.seq`, which increments when any shift of the list changes and is never rendered.
+ */
+function arePropsEqual(previous: ShiftRowProps, next: ShiftRowProps): boolean {
+  const list = { ...next.shift.list, seq: previous.shift.list.seq };
+  return replaceEqualDeep(previous, { ...next, shift: { ...next.shift, list } }) === previous;
+}
+
+export const ShiftRow = memo(PlainShiftRow, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0 },
