@@ -316,7 +316,7 @@ CREATE UNIQUE INDEX "users_push_token" ON "users" USING btree (md5("push_token")
 CREATE INDEX "users_search" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree (fold_text("name"),"id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_per_list" ON "invites" USING btree ("list_id","user_id");--> statement-breakpoint
-CREATE INDEX "invites_by_user" ON "invites" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "invites_by_user" ON "invites" USING btree ("user_id","list_id");--> statement-breakpoint
 CREATE INDEX "invites_reminding" ON "invites" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "shift_requests_one_active" ON "shift_requests" USING btree ("shift_id","user_id") WHERE status in ('pending', 'confirmed');--> statement-breakpoint
 CREATE INDEX "shift_requests_by_shift" ON "shift_requests" USING btree ("shift_id","user_id");--> statement-breakpoint

@@ -39,7 +39,7 @@ export const invites = pgTable(
   },
   (table) => [
     uniqueIndex("invites_one_per_list").on(table.list_id, table.user_id),
-    index("invites_by_user").on(table.user_id),
+    index("invites_by_user").on(table.user_id, table.list_id),
     index("invites_reminding").on(table.remind_at).where(sql`remind_at is not null`),
   ],
 );
