@@ -313,7 +313,6 @@ CREATE UNIQUE INDEX "skills_name" ON "skills" USING btree (lower("name"));--> st
 CREATE INDEX "user_skills_verified" ON "user_skills" USING btree ("skill_id","user_id") WHERE status = 'verified';--> statement-breakpoint
 CREATE INDEX "user_skills_pending" ON "user_skills" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "users_push_token" ON "users" USING btree (md5("push_token")) WHERE push_token is not null;--> statement-breakpoint
-CREATE INDEX "users_search" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree (fold_text("name"),"id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_per_list" ON "invites" USING btree ("list_id","user_id");--> statement-breakpoint
 CREATE INDEX "invites_by_user" ON "invites" USING btree ("user_id","list_id");--> statement-breakpoint

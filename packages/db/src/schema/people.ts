@@ -45,7 +45,6 @@ export const users = pgTable(
     uniqueIndex("users_push_token")
       .on(sql`md5(${table.push_token})`)
       .where(sql`push_token is not null`),
-    index("users_search").using("gin", table.search_text.op("gin_trgm_ops")),
     index("users_by_name").on(sql`fold_text(${table.name})`, table.id),
   ],
 );

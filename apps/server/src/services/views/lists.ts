@@ -13,7 +13,7 @@ import { managedShiftFields } from "./managed-shifts";
 import { type Fields, type JsonText, jsonArray, jsonObject } from "./query/json";
 import { pagedText } from "./query/paging";
 import { prepared } from "./query/prepared";
-import { contains } from "./query/text";
+import { containsAllWords } from "./query/text";
 import { nowOf } from "./query/time";
 import { hospitalOf, listFields } from "./records";
 import { hospitalsInScope } from "./scope";
@@ -77,7 +77,7 @@ export interface ListFilters extends Pick<ListsQuery, "status" | "q"> {
 export function matchesFilters({ status, q }: Placeholders<ListFilters>): SQL | undefined {
   return and(
     status && sql`shift_lists.status = ${status}`,
-    q && contains(sql`fold_text(shift_lists.title)`, q),
+    q && containsAllWords(sql`fold_text(shift_lists.title)`, q),
   );
 }
 

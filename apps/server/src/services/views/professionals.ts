@@ -8,7 +8,7 @@ import { clashingShift } from "../rules/booking";
 import { eligibility } from "../rules/eligibility";
 import { jsonObject } from "./query/json";
 import { paged } from "./query/paging";
-import { byName, contains } from "./query/text";
+import { byName, containsAllWords, joinUserById } from "./query/text";
 import { personJson, verifiedSkillNames } from "./records";
 import { hospitalsInScope, requireOwn } from "./scope";
 
@@ -25,6 +25,7 @@ const directory = paged<
   const holders = skill
     ? sql`${eligibility} eligible where skill_id = ${skill}`
     : sql`admitting_rights where status = 'verified'`;
+  const memberIds = sql`select user_id from ${holders} and hospital_id = any(${hospitalIds})`;
   return {
     item: jsonObject<Entry>({
       person: personJson,
@@ -33,10 +34,10 @@ const directory = paged<
         ? sql`(select ${clashingShift(sql`users.id`)} is not null from shifts where id = ${shift})`
         : sql`false`,
     }),
-    rows: sql`from users ${page.where(
-      sql`users.id in (select user_id from ${holders} and hospital_id = any(${hospitalIds}))`,
-      q && contains(sql`users.search_text`, q),
-    )}`,
+    rows: q
+      ? sql`from (${memberIds} group by user_id) members ${joinUserById(sql`members.user_id`)}
+          ${page.where(containsAllWords(sql`users.search_text`, q))}`
+      : sql`from users ${page.where(sql`users.id in (${memberIds})`)}`,
   };
 });
 

@@ -9,7 +9,7 @@ import { rightJson, skillClaims } from "./claims";
 import { jsonObject } from "./query/json";
 import { paged } from "./query/paging";
 import { prepared } from "./query/prepared";
-import { byName, contains } from "./query/text";
+import { byName, containsAllWords, joinUserById } from "./query/text";
 import { personJson } from "./records";
 import { hospitalsInScope } from "./scope";
 
@@ -22,8 +22,13 @@ const item = jsonObject<VerificationCard>({
   skills: skillClaims,
 });
 
-const cardJoins = sql`join users on users.id = admitting_rights.user_id
-  join hospitals on hospitals.id = admitting_rights.hospital_id`;
+/** `isSelective` means that few cards match, so looking up their users beats scanning by name. */
+function buildCardJoins(isSelective: boolean): SQL {
+  const userJoin = isSelective
+    ? joinUserById(sql`admitting_rights.user_id`)
+    : sql`join users on users.id = admitting_rights.user_id`;
+  return sql`${userJoin} join hospitals on hospitals.id = admitting_rights.hospital_id`;
+}
 
 function verifiedCards(hospitalIds: SQL): SQL {
   return sql`select * from admitting_rights
@@ -39,7 +44,7 @@ function pendingCards(hospitalIds: SQL): SQL {
 
 const byId = prepared<{ id: string }, VerificationCard>(({ id }) => ({
   item,
-  rows: sql`from admitting_rights ${cardJoins} where admitting_rights.id = ${id}`,
+  rows: sql`from admitting_rights ${buildCardJoins(true)} where admitting_rights.id = ${id}`,
 }));
 
 const cards = paged<{ hospitalIds: string[]; pending?: boolean; q?: string }, VerificationCard>(
@@ -47,7 +52,7 @@ const cards = paged<{ hospitalIds: string[]; pending?: boolean; q?: string }, Ve
   ({ hospitalIds, pending, q }, page) => ({
     item,
     rows: sql`from (${(pending ? pendingCards : verifiedCards)(hospitalIds)}) admitting_rights
-      ${cardJoins} ${page.where(q && contains(sql`users.search_text`, q))}`,
+      ${buildCardJoins(Boolean(pending || q))} ${page.where(q && containsAllWords(sql`users.search_text`, q))}`,
   }),
 );
 

@@ -3,13 +3,12 @@
 import { type SQL, sql } from "drizzle-orm";
 import type { Order } from "./paging";
 
-/** `folded` has been through `fold_text`, and holds every word of the search, in any order. */
-export function contains(folded: SQL, search: SQL): SQL<boolean> {
-  // Wildcards are escaped last, as folding can make them.
+/** True when `foldedText`, a result of `fold_text`, contains every word of `search` in any order. */
+export function containsAllWords(foldedText: SQL, search: SQL): SQL<boolean> {
+  // Wildcards are escaped after folding, because `fold_text` can produce them.
   const patterns = sql`select '%' || regexp_replace(word, '[%_\\\\]', '\\\\\\&', 'g') || '%'
-    from regexp_split_to_table(fold_text(${search}), '[ ,]+') word order by length(word) desc`;
-  // The trigram index cannot answer `like all`, so the longest word goes to it alone.
-  return sql`(${folded} like (${patterns} limit 1) and ${folded} like all (array(${patterns})))`;
+    from regexp_split_to_table(fold_text(${search}), '[ ,]+') word`;
+  return sql`${foldedText} like all (array(${patterns}))`;
 }
 
 export function byName(table: "hospitals" | "skills" | "users" | "preferred_groups"): Order {
@@ -20,4 +19,12 @@ export function byName(table: "hospitals" | "skills" | "users" | "preferred_grou
       [sql`${row}.id`, "uuid"],
     ],
   };
+}
+
+/**
+ * Joins `users` by primary key, once for each outer row. Without the `limit 1`, the planner may
+ * scan the whole region's users in name order to find a few matches at one hospital.
+ */
+export function joinUserById(userId: SQL): SQL {
+  return sql`cross join lateral (select * from users where id = ${userId} limit 1) users`;
 }
