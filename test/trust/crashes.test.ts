@@ -11,6 +11,7 @@ import { createInstallation } from "../support/program";
 import { forEachDatabase } from "../support/suites";
 import { buildersOn } from "./harness/fleet";
 import { isLong, seed, timeout } from "./harness/size";
+import { selectNotificationsRequiringEmail } from "./model/expected-emails";
 import { brokenInvariants, excess } from "./model/invariants";
 import { byId, readState } from "./model/state";
 import { createStories } from "./traffic/shift-stories";
@@ -92,29 +93,21 @@ forEachDatabase((kind) => {
     expect(brokenInvariants(state)).toEqual({});
     expect(state.deliveries).toEqual([]);
 
-    const isOvertaken = ({ user_id, seq, shift_ids }) =>
-      state.notifications.some(
-        (later) =>
-          later.seq > seq &&
-          later.user_id === user_id &&
-          ["confirmed", "cancelled"].includes(later.kind) &&
-          later.shift_ids.includes(shift_ids[0]),
-      );
-    const due = state.notifications
-      .filter((message) => message.email_state === "sent" || !isOvertaken(message))
-      .map(({ user_id, title, body }) => [byId(state.users, user_id).email, title, body]);
+    const expectedEmails = selectNotificationsRequiringEmail(state).map(
+      ({ user_id, title, body }) => [byId(state.users, user_id).email, title, body],
+    );
     const received = installation.inbox.mails.map(({ recipients, subject, text }) => [
       recipients,
       subject,
       text.replace(/\s+http\S+\s*$/, ""),
     ]);
-    expect(excess(due, received), "every due message arrives").toEqual([]);
+    expect(excess(expectedEmails, received), "every due message arrives").toEqual([]);
     if (isLong) {
-      const emailedTwice = excess(received, due).length;
+      const emailedTwice = excess(received, expectedEmails).length;
       console.info({
         kind,
         acknowledged: acknowledged.length,
-        emailsDue: due.length,
+        emailsDue: expectedEmails.length,
         emailedTwice,
       });
     }

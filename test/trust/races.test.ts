@@ -6,6 +6,7 @@ import { startFleet } from "./harness/fleet";
 import { send } from "./harness/send";
 import { isLong, seed, timeout } from "./harness/size";
 import { whileStalled } from "./harness/stall";
+import { selectNotificationsRequiringEmail } from "./model/expected-emails";
 import { brokenInvariants, mismatches } from "./model/invariants";
 import { readState, where } from "./model/state";
 import { createContest } from "./traffic/contest";
@@ -122,6 +123,7 @@ describe.runIf(hasPostgres)("three processes on one PostgreSQL", () => {
   const [rounds, callsEach] = isLong ? [20, 500] : [1, 300];
   test(`${rounds * callsEach} mixed calls break nothing (seed ${seed})`, { timeout }, async () => {
     const outcomes = {};
+    let supersededCount = 0;
     for (let round = 0; round < rounds; round++) {
       const region = await createRegion(fleet);
       const replies = await sendMixedCalls(fleet, region, callsEach, seed + round);
@@ -136,9 +138,11 @@ describe.runIf(hasPostgres)("three processes on one PostgreSQL", () => {
       await fleet.allDelivered();
       const state = await readState(fleet.db, region);
       expect(brokenInvariants(state)).toEqual({});
+      const expectedEmails = selectNotificationsRequiringEmail(state);
+      supersededCount += state.notifications.length - expectedEmails.length;
       for (const { id, email } of region.people) {
         const subjects = fleet.inbox.to(email).map(({ subject }) => [subject]);
-        const titles = where(state.notifications, { user_id: id }).map(({ title }) => [title]);
+        const titles = where(expectedEmails, { user_id: id }).map(({ title }) => [title]);
         expect(mismatches(subjects, titles), "each notification is emailed once").toEqual([]);
       }
     }
@@ -146,6 +150,6 @@ describe.runIf(hasPostgres)("three processes on one PostgreSQL", () => {
     // A deadlock is retried, so only PostgreSQL's own count shows locks taken out of order.
     const deadlocked = sql`datname = current_database() and deadlocks > 0`;
     expect(await fleet.db.$count(sql`pg_stat_database`, deadlocked), "deadlocks").toBe(0);
-    if (isLong) console.info({ outcomes, emails: fleet.inbox.mails.length });
+    if (isLong) console.info({ outcomes, emails: fleet.inbox.mails.length, supersededCount });
   });
 });
