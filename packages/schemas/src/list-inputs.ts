@@ -34,6 +34,7 @@ export const shiftFields = z.object({
   notes: remark,
 });
 export type ShiftFields = z.output<typeof shiftFields>;
+export const SHIFT_FIELD_NAMES = shiftFields.keyof().options;
 
 // Not strict, so that the rows of an import preview can be posted as they are.
 export const newShift = shiftFields.extend({ id: id.optional() }).superRefine((shift, context) => {

@@ -3,7 +3,13 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { history, postings, shiftLists, shifts } from "@wardwave/db";
-import type { DraftPosting, NewList, NewPosting, NewShift } from "@wardwave/schemas";
+import {
+  type DraftPosting,
+  type NewList,
+  type NewPosting,
+  type NewShift,
+  SHIFT_FIELD_NAMES,
+} from "@wardwave/schemas";
 import { eq, sql } from "drizzle-orm";
 import { found, Refusal } from "../../refusal";
 import { manages, requireHospital } from "../caller";
@@ -121,24 +127,14 @@ async function deleteLists(change: Act, lists: LockedList[]): Promise<void> {
   }
 }
 
-function sameShifts(stored: NewShift[], wanted: NewShift[]): boolean {
-  const namedIds = new Set(wanted.map((shift) => shift.id));
-  const contents = (all: NewShift[]): string[] =>
-    all
-      .map(({ id, ward, skill_id, starts_at, ends_at, slots, rate_note, notes }) =>
-        JSON.stringify([
-          namedIds.has(id) ? id : null,
-          ward,
-          skill_id,
-          starts_at,
-          ends_at,
-          slots,
-          rate_note,
-          notes,
-        ]),
-      )
-      .sort();
-  return isDeepStrictEqual(contents(stored), contents(wanted));
+/** Ignores order, and ignores a stored id that `submitted` does not contain. */
+function areShiftsEqual(stored: NewShift[], submitted: NewShift[]): boolean {
+  const submittedIds = new Set(submitted.map((shift) => shift.id));
+  function serializeShift(shift: NewShift): string {
+    const id = submittedIds.has(shift.id) ? shift.id : null;
+    return JSON.stringify([id, ...SHIFT_FIELD_NAMES.map((name) => shift[name])]);
+  }
+  return isDeepStrictEqual(stored.map(serializeShift).sort(), submitted.map(serializeShift).sort());
 }
 
 export async function saveDraft(
@@ -172,7 +168,7 @@ export async function saveDraft(
       position: reordered ? position : undefined,
     });
     const own = stored.filter((listed) => listed.list === list).map(({ shift }) => shift);
-    return edits || !sameShifts(own, section.shifts)
+    return edits || !areShiftsEqual(own, section.shifts)
       ? [{ ...section, list, edits: edits ?? {} }]
       : [];
   });

@@ -3,7 +3,7 @@
 import { randomUUID } from "node:crypto";
 import { restOfShift, WIDE_OUTLINE } from "@wardwave/core";
 import { preferredGroups, shifts } from "@wardwave/db";
-import type { PlanOutline } from "@wardwave/schemas";
+import { type PlanOutline, shiftFields } from "@wardwave/schemas";
 import { desc, sql } from "drizzle-orm";
 import { Refusal } from "../../refusal";
 import { type Act, onShift, record, touchRequests } from "../change/change";
@@ -90,12 +90,11 @@ export async function repostRest(
     throw new Refusal("not_open", "Too little of this shift is left to find cover for it.");
 
   const id = randomUUID();
-  const { ward, skill_id, rate_note, notes } = shift;
   await postUrgentCover(change, {
     hospital_id: list.hospital_id,
     instant_booking: list.instant_booking,
     plan: wide ? WIDE_OUTLINE : await repostPlan(change, list),
-    shift: { id, ward, skill_id, rate_note, notes, slots, ...rest, rest_of_id: shift.id },
+    shift: { ...shiftFields.parse(shift), id, slots, ...rest, rest_of_id: shift.id },
   });
   touchRequests(change, list.id);
   record(

@@ -1,7 +1,7 @@
 /** Reads and writes the shifts of locked lists. */
 
 import { shifts, skills, uuids } from "@wardwave/db";
-import type { NewShift } from "@wardwave/schemas";
+import { type NewShift, SHIFT_FIELD_NAMES } from "@wardwave/schemas";
 import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { found, invalid } from "../../refusal";
 import { requireHospital } from "../caller";
@@ -83,8 +83,8 @@ export async function insertShifts(
       version: list.status === "draft" ? list.version : 1,
     })),
   );
-  const columns = sql`list_id, hospital_id, ward, skill_id, starts_at, ends_at, slots, rate_note,
-    notes, rest_of_id, awaiting_start, version`;
+  const fieldColumns = sql.raw(SHIFT_FIELD_NAMES.join(", "));
+  const columns = sql`${fieldColumns}, list_id, hospital_id, rest_of_id, awaiting_start, version`;
   await tx.execute(sql`insert into shifts (id, created_at, ${columns})
     select coalesce(id, gen_random_uuid()), ${now}, ${columns}
     from jsonb_populate_recordset(null::shifts, ${JSON.stringify(rows)}::jsonb)`);
