@@ -78,7 +78,15 @@ onBothDatabases((server) => {
     expect(body.items.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
   }
 
-  async function play(steps, transcript) {
+  /** Gives each call a distinct timestamp. A reminder can fall due within that millisecond. */
+  async function advanceOneMillisecond(region, before) {
+    now++;
+    const after = await settled(region);
+    expect(brokenStepRules({ before, after, now })).toEqual({});
+    return after;
+  }
+
+  async function runSequence(steps, transcript) {
     now = Math.ceil(now / HOUR) * HOUR;
     const region = await createRegion(server);
     let state = await settled(region);
@@ -99,7 +107,7 @@ onBothDatabases((server) => {
       expect(brokenInvariants(state, now)).toEqual({});
       expect(brokenStepRules({ before, after: state, now, actor: call?.as })).toEqual({});
       await Promise.all(region.professionals.map((person) => expectOpenShifts(person, state)));
-      if (call) now++;
+      if (call) state = await advanceOneMillisecond(region, state);
       stepsTaken++;
     }
   }
@@ -107,7 +115,7 @@ onBothDatabases((server) => {
   test(`every rule holds after each random step (seed ${seed})`, { timeout }, async () => {
     // A clock that stands still lets a call land on the very instant of a deadline or a start.
     vi.spyOn(server.clock, "now").mockImplementation(() => new Date(now));
-    await fc.assert(fc.asyncProperty(sequences, fc.context(), play), {
+    await fc.assert(fc.asyncProperty(sequences, fc.context(), runSequence), {
       seed,
       numRuns: (isLong ? 15 : 1) * (server.databaseUrl ? 2 : 1),
       // Shrinking would replay for minutes, and the transcript already ends at the faulty call.
