@@ -2,16 +2,30 @@
 
 import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
-import { defineConfig } from "vitest/config";
+import { defaultExclude, defineConfig } from "vitest/config";
+
+/** These call `vi.mock`, which needs a module cache of their own. The other files share one. */
+const ISOLATED_FILES = ["test/platform/embedded-database.test.ts"];
 
 export default defineConfig({
   root: fileURLToPath(new URL("..", import.meta.url)),
   test: {
-    include: ["{apps/server,dev,test,packages/!(ui)}/**/*.test.ts"],
     globalSetup: "test/support/global-setup.ts",
     // Each worker runs a database or a few servers.
     maxWorkers: Math.min(availableParallelism(), 6),
     testTimeout: 60_000,
     hookTimeout: 90_000,
+    projects: [
+      { extends: true, test: { name: "isolated", include: ISOLATED_FILES } },
+      {
+        extends: true,
+        test: {
+          name: "default",
+          include: ["{apps/server,dev,test,packages/!(ui)}/**/*.test.ts"],
+          exclude: [...defaultExclude, ...ISOLATED_FILES],
+          isolate: false,
+        },
+      },
+    ],
   },
 });

@@ -19,7 +19,10 @@ module.exports = {
     displayName: platform,
     testMatch: ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"],
     setupFilesAfterEnv: ["<rootDir>/test/native-modules.ts"],
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED.join("|")})`,
+      "/lib/commonjs/.*\\.js$",
+    ],
     moduleNameMapper: { "^axios$": require.resolve("axios"), "^uuid$": require.resolve("uuid") },
   })),
 };

@@ -25,7 +25,9 @@ export const test = base.extend<{ open: Open }, { standIn: StandIn }>({
   standIn: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const standIn = await startStandIn({ webRoot: WEB_ROOT });
+      // PostgreSQL uses less CPU. core-job.spec.ts covers the embedded database.
+      const database = process.env.TEST_DATABASE_URL ? "postgres" : "embedded";
+      const standIn = await startStandIn({ webRoot: WEB_ROOT, database });
       await use(standIn);
       await standIn.stop();
     },

@@ -3,11 +3,20 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
-const ON_MACOS = "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome";
+/** In order of preference. The headless shell starts fewer processes for each browser context. */
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "google-chrome-stable",
+];
+const MACOS_EXECUTABLE = "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome";
 
 export function findChromium(): string | undefined {
   const { CHROMIUM_PATH, PATH = "" } = process.env;
-  const onPath = NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
-  return CHROMIUM_PATH || [...onPath, ON_MACOS].find((path) => existsSync(path));
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    PATH.split(delimiter).map((directory) => join(directory, name)),
+  );
+  return CHROMIUM_PATH || [...candidatePaths, MACOS_EXECUTABLE].find((path) => existsSync(path));
 }
