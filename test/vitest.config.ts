@@ -4,8 +4,11 @@ import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { defaultExclude, defineConfig } from "vitest/config";
 
-/** These call `vi.mock`, which needs a module cache of their own. The other files share one. */
-const ISOLATED_FILES = ["test/platform/embedded-database.test.ts"];
+/** These mock a module or the timers. All other files in a worker share one module cache. */
+const ISOLATED_FILES = [
+  "test/platform/embedded-database.test.ts",
+  "test/platform/operations.test.ts",
+];
 
 export default defineConfig({
   root: fileURLToPath(new URL("..", import.meta.url)),

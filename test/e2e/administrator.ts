@@ -48,3 +48,11 @@ export async function earlier<Built>(standIn: StandIn, ago: number, build: () =>
     await standIn.moveTo(Date.now());
   }
 }
+
+/** A roster pins its rows 600 ms after it mounts. Until then, an update drops ended requests. */
+export async function waitForPinnedRows(page: Page) {
+  await button(page, /^Actions for /)
+    .first()
+    .waitFor();
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 800)));
+}

@@ -9,6 +9,7 @@ import {
   group,
   kindsTold,
   staffedSite,
+  waitForPinnedRows,
 } from "./administrator";
 import { expect, expectAccessible, test } from "./harness";
 
@@ -53,6 +54,7 @@ test("a sick call takes 3 taps from List detail", async ({ standIn, open }) => {
   await assign(site, site.amara, list.shifts[0]);
   const page = await open(site.admin, `/lists/${list.posting_id}`, { theme: "dark" });
   await expect(page.getByText("Live · Closed")).toBeVisible();
+  await waitForPinnedRows(page);
 
   await button(page, "Amara Okafor").click();
   await page.getByRole("menuitem", { name: "Release and find cover" }).click();
@@ -71,6 +73,7 @@ test("7. Filling a shift", async ({ standIn, open }) => {
   await ask(site.amara, list.shifts[0]);
   await ask(site.tomas, list.shifts[0]);
   const page = await open(site.admin, `/lists/${list.posting_id}`, { size: "small" });
+  await waitForPinnedRows(page);
 
   await button(page, "Confirm Amara").click();
   await expect(page.getByText("declines 1 other request: Tomás Reyes.")).toBeVisible();
@@ -96,8 +99,7 @@ test("no row moves under a finger about to tap Confirm", async ({ standIn, open 
   const page = await open(site.admin, `/lists/${list.posting_id}`);
   const target = button(page, "Confirm Tomás");
   await expect(page.getByText("3 invited")).toBeVisible();
-  // The finger takes a moment to get there.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 800)));
+  await waitForPinnedRows(page);
   const aim = await target.boundingBox();
 
   await site.amara.api.withdrawRequest({ id: leaving.id });

@@ -1,6 +1,15 @@
 import { DAY, dayLabel, HOUR } from "@wardwave/core";
 import type { StandIn } from "../stand-in";
-import { ask, button, choose, dialog, group, kindsTold, staffedSite } from "./administrator";
+import {
+  ask,
+  button,
+  choose,
+  dialog,
+  group,
+  kindsTold,
+  staffedSite,
+  waitForPinnedRows,
+} from "./administrator";
 import { expect, expectAccessible, test } from "./harness";
 
 /** One posting, preferred at each hospital, where the first needs 1 person, the second 2, and so on. */
@@ -140,6 +149,7 @@ test("the queue confirms several at once, and names any that it could not", asyn
   await ask(site.mei, shifts[2]);
   const page = await open(site.admin, "/lists", { theme: "dark" });
   await button(page, "To decide: 4").click();
+  await waitForPinnedRows(page);
 
   await button(page, "Tick the first to ask").click();
   await expect(button(page, "Confirm 2 requests")).toBeVisible();
