@@ -14,8 +14,9 @@ const SESSION_SETTINGS = [
   "statement_timeout=60s",
   // A process that vanished mid-transaction must not keep a list locked.
   "idle_in_transaction_session_timeout=60s",
-  // Compiling a plan takes longer than any of these statements runs.
+  // JIT compilation and starting a parallel worker each cost more than they save on one page.
   "jit=off",
+  "max_parallel_workers_per_gather=0",
   // The default suits spinning disks, and scans a region's rows where a few look-ups would do.
   "random_page_cost=1.1",
 ];

@@ -18,6 +18,7 @@ const MOST_CHARACTERS = 1_500_000;
 
 /** Every stored page is read again at launch, so a long scroll is not kept whole. */
 const MOST_PAGES = 4;
+const SERIALIZE_DELAY_MS = 300;
 
 function firstPages(data: object): object {
   if (!("pageParams" in data)) return data;
@@ -38,7 +39,13 @@ function newestThatFit(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-function optionsFor(userId: string): PersistQueryClientProviderProps["persistOptions"] {
+/** A tap that starts a request also triggers a save, which must not delay the tap's frame. */
+async function serializeAfterDelay(client: PersistedClient): Promise<string> {
+  await new Promise((resolve) => setTimeout(resolve, SERIALIZE_DELAY_MS));
+  return newestThatFit(client);
+}
+
+function createPersistOptions(userId: string): PersistQueryClientProviderProps["persistOptions"] {
   async function setItem(key: string, value: string): Promise<void> {
     // Saves are throttled, so one can fall due after someone else has signed in.
     if (useSession.getState().userId === userId) await accountStorage.setItem(key, value);
@@ -48,7 +55,7 @@ function optionsFor(userId: string): PersistQueryClientProviderProps["persistOpt
     persister: createAsyncStoragePersister({
       key: "cache",
       storage: { ...accountStorage, setItem },
-      serialize: newestThatFit,
+      serialize: serializeAfterDelay,
     }),
     maxAge: KEPT_FOR,
     buster: expo.version,
@@ -65,7 +72,7 @@ export interface StoredCacheProps {
 }
 
 export function StoredCache({ userId, children }: StoredCacheProps): ReactNode {
-  const options = useMemo(() => optionsFor(userId), [userId]);
+  const options = useMemo(() => createPersistOptions(userId), [userId]);
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={options}>
       {children}
