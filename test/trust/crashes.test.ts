@@ -72,13 +72,13 @@ forEachDatabase((kind) => {
     const { scope, stories } = await inThisProcess(installation, 0, prepare);
     const { acknowledged } = stories;
 
-    const lives = fc.noBias(fc.integer({ min: 10, max: 70 }));
-    for (const writes of fc.sample(lives, { seed, numRuns: KILLS })) {
+    const writeCounts = fc.noBias(fc.integer({ min: 10, max: 70 }));
+    for (const writeCount of fc.sample(writeCounts, { seed, numRuns: KILLS })) {
       const server = await installation.serve();
-      const enough = acknowledged.length + writes;
+      const killAtWriteCount = acknowledged.length + writeCount;
       await Promise.all([
         ...Array.from({ length: CALLERS }, () => stories.tellUntilKilled(server.url)),
-        eventually("writes", () => acknowledged.length >= enough, timeout).then(() =>
+        eventually("writes", () => acknowledged.length >= killAtWriteCount, timeout).then(() =>
           server.stop("SIGKILL"),
         ),
       ]);

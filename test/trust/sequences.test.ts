@@ -121,8 +121,8 @@ onBothDatabases((server) => {
       // Shrinking would replay for minutes, and the transcript already ends at the faulty call.
       endOnFailure: true,
     });
-    const wanted = isLong ? Object.keys(WRITES) : CORE;
-    expect(wanted.filter((name) => !succeeded.has(name))).toEqual([]);
+    const expectedNames = isLong ? Object.keys(WRITES) : CORE;
+    expect(expectedNames.filter((name) => !succeeded.has(name))).toEqual([]);
     if (isLong) console.info(`${stepsTaken} steps checked`);
   });
 });
