@@ -6,8 +6,7 @@ import { useState } from "react";
 import { renew } from "../../data/cache";
 import { useLiveEvent } from "../../data/live";
 import { COVER_READS } from "./cover-reads";
-
-const MIN_BATCH_INTERVAL_MS = 100;
+import { createIntervalCalculator } from "./refetch-interval";
 
 /** News is the id of a list, or one of these topics, which name none. */
 const TOPIC_READS: Record<string, readonly unknown[]> = {
@@ -40,6 +39,7 @@ function isAffected(query: Query, news: string): boolean {
 /** The first event refetches immediately. Later events are batched, and batches run in sequence. */
 function createRefetcher(): (listIdOrTopic: string) => Promise<void> {
   const pendingKeys = new Set<string>();
+  const getInterval = createIntervalCalculator();
   let isRunning = false;
   return async (listIdOrTopic) => {
     pendingKeys.add(listIdOrTopic);
@@ -50,7 +50,7 @@ function createRefetcher(): (listIdOrTopic: string) => Promise<void> {
       pendingKeys.clear();
       await Promise.all([
         renew({ predicate: (query) => batch.some((key) => isAffected(query, key)) }),
-        new Promise((resolve) => setTimeout(resolve, MIN_BATCH_INTERVAL_MS)),
+        new Promise((resolve) => setTimeout(resolve, getInterval(Date.now()))),
       ]);
     }
     isRunning = false;
